@@ -1,0 +1,1 @@
+"""The Salejot accounts server."""

@@ -1,0 +1,90 @@
+"""The application factory."""
+
+from collections.abc import Mapping
+from pathlib import Path
+from typing import Any
+
+from apiflask import APIFlask
+from flask import Response
+from flask.json.provider import DefaultJSONProvider
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from salejot.celery_app import create_celery_app
+from salejot.config import BaseConfig
+from salejot.errors import create_error_response
+from salejot.extensions import bcrypt, db, login_manager, mail, migrate, socketio
+from salejot.openapi import init_openapi
+from salejot.rate_limits import add_retry_after_header, limiter
+from salejot.routes import account, auth, feedback, health, reset_page
+from salejot.routes.socket_connection import authenticate_socket
+from salejot.sessions import authenticate_request
+
+MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
+
+SECURITY_HEADERS = {
+    "Cache-Control": "no-store",
+    "Content-Security-Policy": (
+        "default-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'"
+    ),
+    "Referrer-Policy": "no-referrer",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+class JsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError as error:
+            # Flask answers a ValueError with 400.
+            raise ValueError("JSON is nested too deeply") from error
+
+
+def create_app(config: Mapping[str, Any]) -> APIFlask:
+    """Create the application from `BaseConfig` and the entry point's `config`."""
+    app = APIFlask(
+        "salejot", title="Salejot accounts API", version="1.0.0", spec_path=None, docs_path=None
+    )
+    app.config.from_object(BaseConfig)
+    app.config.update(config)
+    app.json = JsonProvider(app)
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=app.config["TRUSTED_PROXY_COUNT"], x_proto=0
+    )
+
+    _init_extensions(app)
+    for routes in (auth, reset_page, account, feedback, health):
+        app.register_blueprint(routes.blueprint)
+    app.error_processor(create_error_response)
+    app.register_error_handler(Exception, create_error_response)
+    app.after_request(add_retry_after_header)
+    app.after_request(_add_security_headers)
+    init_openapi(app)
+    return app
+
+
+def _init_extensions(app: APIFlask) -> None:
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    bcrypt.init_app(app)
+    mail.init_app(app)
+    limiter.init_app(app)
+    app.extensions["celery"] = create_celery_app(app)
+
+    login_manager.init_app(app, add_context_processor=False)
+    login_manager.request_loader(authenticate_request)
+
+    socket_options = {
+        # Without HTTP polling, a load balancer needs no sticky sessions.
+        "transports": ["websocket"],
+        "max_http_buffer_size": app.config["MAX_CONTENT_LENGTH"],
+        **app.config["SOCKETIO"],
+    }
+    socketio.init_app(app, **socket_options)
+    socketio.on_event("connect", authenticate_socket)
+
+
+def _add_security_headers(response: Response) -> Response:
+    for name, value in SECURITY_HEADERS.items():
+        response.headers.setdefault(name, value)
+    return response

@@ -1,0 +1,1 @@
+"""HTTP blueprints and the Socket.IO connection handler."""

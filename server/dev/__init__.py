@@ -1,0 +1,1 @@
+"""Development entry points and stand-ins. The `salejot` package never imports them."""

@@ -6,6 +6,8 @@ from sqlalchemy import URL, make_url
 class BaseConfig:
     """Defaults. It holds no address: each entry point passes its own to `create_app`."""
 
+    # Overrides FLASK_DEBUG.
+    DEBUG = False
     MAX_CONTENT_LENGTH = 16 * 1024
 
     BCRYPT_LOG_ROUNDS = 12

@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+import { v4 as createUuid } from 'uuid';
+import type { EntryFields } from '../../domain/entry';
+import type { JournalDatabase } from '../schema';
+import { runInTransaction } from '../transaction';
+import { toEntryColumns } from './entryRow';
+
+const BATCH_SIZE = 1000;
+
+/** Inserts many entries in one transaction. An entry without an id gets one. */
+export function insertEntries(
+  database: JournalDatabase,
+  entries: readonly (EntryFields & { id?: string })[],
+  now: Date,
+): Promise<void> {
+  const timestamp = now.toISOString();
+  return runInTransaction(database, async transaction => {
+    for (let offset = 0; offset < entries.length; offset += BATCH_SIZE) {
+      const rows = entries.slice(offset, offset + BATCH_SIZE).map(entry => ({
+        ...toEntryColumns(entry),
+        id: entry.id ?? createUuid(),
+      }));
+      // One JSON parameter is cheaper to compile and bind than one per value.
+      await sql`
+        insert into entry (
+          id, type, amount_minor, title, title_key, date, note, search_text,
+          created_at, updated_at
+        )
+        select
+          value ->> 'id', value ->> 'type', value ->> 'amount_minor',
+          value ->> 'title', value ->> 'title_key', value ->> 'date',
+          value ->> 'note', value ->> 'search_text', ${timestamp}, ${timestamp}
+        from json_each(${JSON.stringify(rows)})
+      `.execute(transaction);
+    }
+  });
+}

@@ -53,6 +53,14 @@ export function isInRange(date: LocalDate, range: DateRange): boolean {
   return range.start <= date && date <= range.end;
 }
 
+export function isRangeOrdered({ start, end }: DateRange): boolean {
+  return start <= end;
+}
+
+export function isSameRange(left: DateRange, right: DateRange): boolean {
+  return left.start === right.start && left.end === right.end;
+}
+
 export function getWeekday(date: LocalDate): Weekday {
   return toLocalNoon(date).getDay() as Weekday;
 }

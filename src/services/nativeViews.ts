@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 import type { LocalDate } from '../domain/localDate';
 
 export interface GradientProps {
@@ -17,6 +17,8 @@ export interface DatePickerProps {
 }
 
 export interface NativeViews {
+  /** Provides the safe-area and keyboard contexts. */
+  InsetsProvider: ComponentType<PropsWithChildren>;
   /** Fills its parent, has no children and ignores touches. */
   Gradient: ComponentType<GradientProps>;
   /** Open for as long as it is mounted. */

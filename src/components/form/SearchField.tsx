@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../IconButton';
+import { TextField } from './TextField';
+
+const MAX_QUERY_LENGTH = 200;
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+}: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={label}
+      isLabelHidden
+      placeholder={label}
+      icon="magnifying-glass"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={MAX_QUERY_LENGTH}
+      value={value}
+      onChangeText={onChangeText}
+      accessory={
+        value !== '' && (
+          <IconButton
+            icon="circle-xmark"
+            label={t('shared.clearSearch')}
+            color="textSecondary"
+            backgroundColor="transparent"
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const account = { signOut: 'Sign out' } as const;

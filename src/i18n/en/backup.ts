@@ -1,0 +1,1 @@
+export const backup = { title: 'Back up and restore' } as const;

@@ -1,0 +1,1 @@
+export const recentlyDeleted = { title: 'Recently deleted' } as const;

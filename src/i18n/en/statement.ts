@@ -1,0 +1,1 @@
+export const statement = { title: 'Export a statement' } as const;

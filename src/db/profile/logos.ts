@@ -9,6 +9,17 @@ export function getLogo(database: JournalDatabase, id: string): Promise<Logo> {
     .executeTakeFirstOrThrow();
 }
 
+export function getLogoSize(
+  database: JournalDatabase,
+  id: string,
+): Promise<Pick<Logo, 'width' | 'height'>> {
+  return database
+    .selectFrom('logo')
+    .select(['width', 'height'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+}
+
 export async function insertLogo(
   database: JournalDatabase,
   { id, width, height, pngBase64 }: Logo,

@@ -1,0 +1,58 @@
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { v4 as createUuid } from 'uuid';
+import type { JournalDatabase } from '../schema';
+import { IS_NOT_DELETED } from './expressions';
+
+export interface Deletion {
+  deletionId: string;
+  entryCount: number;
+}
+
+/** Counts the receipts that deleting `entryIds` would take with it. */
+export async function countReceipts(
+  database: JournalDatabase,
+  entryIds: readonly string[],
+): Promise<number> {
+  const { receiptCount } = await database
+    .selectFrom('receipt')
+    .select(sql<number>`count(*)`.as('receiptCount'))
+    .where(isAnyOf('receipt.entry_id', entryIds))
+    .executeTakeFirstOrThrow();
+  return receiptCount;
+}
+
+/** Marks the entries as deleted. Their receipts stay, hidden with them. */
+export async function deleteEntries(
+  database: JournalDatabase,
+  entryIds: readonly string[],
+  now: Date,
+): Promise<Deletion> {
+  const deletionId = createUuid();
+  const { numUpdatedRows } = await database
+    .updateTable('entry')
+    .set({ deleted: 1, deletion_id: deletionId, deleted_at: now.toISOString() })
+    .where(isAnyOf('entry.id', entryIds))
+    .where(IS_NOT_DELETED)
+    .executeTakeFirstOrThrow();
+  return { deletionId, entryCount: Number(numUpdatedRows) };
+}
+
+export async function undoDeletion(
+  database: JournalDatabase,
+  deletionId: string,
+): Promise<void> {
+  await database
+    .updateTable('entry')
+    .set({ deleted: 0, deletion_id: null, deleted_at: null })
+    .where(sql<SqlBool>`entry.deleted = 1`)
+    .where('deletion_id', '=', deletionId)
+    .execute();
+}
+
+/** Binds `values` as one JSON array, which no parameter limit restricts. */
+function isAnyOf(
+  column: 'entry.id' | 'receipt.entry_id',
+  values: readonly string[],
+): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
+}

@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../../services/requiredContext';
+import type { JournalScope } from '../../workflows/journal';
+
+export const [JournalContext, useJournalScope] =
+  createRequiredContext<JournalScope>('JournalContext');

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { BackHeader } from '../../components/layout/BackHeader';
+import { Screen } from '../../components/layout/Screen';
+
+export function AccountScreen(): ReactNode {
+  return (
+    <Screen>
+      <BackHeader />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { getLogo, getLogoSize } from '../../db/profile/logos';
+import type { JournalScope } from '../journal';
+
+export interface LogoImage {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+/** Returns the logo's file, and writes it from the database if it is missing. */
+export async function getLogoImage(
+  scope: JournalScope,
+  logoId: string,
+): Promise<LogoImage> {
+  const { files } = scope.services;
+  const filePath = getLogoPath(scope, logoId);
+  if (!(await files.hasFile(filePath))) {
+    const { pngBase64 } = await getLogo(scope.database, logoId);
+    await files.createDirectory(getLogoDirectory(scope));
+    await files.writeFile(filePath, pngBase64, 'base64');
+  }
+  return {
+    ...(await getLogoSize(scope.database, logoId)),
+    uri: await files.getFileUri(filePath),
+  };
+}
+
+export function deleteLogoFile(
+  scope: JournalScope,
+  logoId: string,
+): Promise<void> {
+  return scope.services.files.deletePath(getLogoPath(scope, logoId));
+}
+
+function getLogoDirectory({ fileDirectory }: JournalScope): string {
+  return `${fileDirectory}/logos`;
+}
+
+function getLogoPath(scope: JournalScope, logoId: string): string {
+  // The id may come from a backup file, so it must not act as a path.
+  return `${getLogoDirectory(scope)}/${encodeURIComponent(logoId)}.png`;
+}

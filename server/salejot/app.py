@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
 
-from apiflask import APIFlask
+from apiflask import APIFlask, HTTPError
 from flask import Response
 from flask.json.provider import DefaultJSONProvider
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -43,7 +43,12 @@ class JsonProvider(DefaultJSONProvider):
 def create_app(config: Mapping[str, Any]) -> APIFlask:
     """Create the application from `BaseConfig` and the entry point's `config`."""
     app = APIFlask(
-        "salejot", title="Salejot accounts API", version="1.0.0", spec_path=None, docs_path=None
+        "salejot",
+        title="Salejot accounts API",
+        version="1.0.0",
+        spec_path=None,
+        docs_path=None,
+        json_errors=False,
     )
     app.config.from_object(BaseConfig)
     app.config.update(config)
@@ -55,7 +60,7 @@ def create_app(config: Mapping[str, Any]) -> APIFlask:
     _init_extensions(app)
     for routes in (auth, reset_page, account, feedback, health):
         app.register_blueprint(routes.blueprint)
-    app.error_processor(create_error_response)
+    app.register_error_handler(HTTPError, create_error_response)
     app.register_error_handler(Exception, create_error_response)
     app.after_request(add_retry_after_header)
     app.after_request(_add_security_headers)

@@ -26,7 +26,7 @@ def read_image_attachment(upload: FileStorage) -> ImageAttachment:
     if len(data) > MAX_ATTACHMENT_BYTES:
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE)
     image_format = _detect_image_format(data)
-    stem = PurePath(secure_filename(upload.filename or "")).stem[:MAX_FILENAME_STEM_LENGTH]
+    stem = secure_filename(PurePath(upload.filename or "").stem)[:MAX_FILENAME_STEM_LENGTH]
     return ImageAttachment(
         filename=f"{stem or 'attachment'}.{image_format}",
         content_type=f"image/{image_format}",

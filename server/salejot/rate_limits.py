@@ -13,6 +13,7 @@ from ipaddress import IPv6Address, IPv6Network
 from flask import Response, current_app, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
+from werkzeug import Response as BaseResponse
 
 from salejot.schemas import normalize_email
 from salejot.sessions import get_current_session
@@ -45,6 +46,10 @@ def _get_user_key() -> str:
     return str(get_current_session().user_id)
 
 
+def _is_accepted(response: BaseResponse) -> bool:
+    return response.status_code == 202
+
+
 def _read_limit(config_key: str) -> Callable[[], str]:
     return lambda: current_app.config[config_key]
 
@@ -60,13 +65,15 @@ limit_login_failures = limiter.limit(
 )
 limit_resets_per_client = limiter.limit(_read_limit("RESET_LIMIT_PER_CLIENT"))
 limit_resets_per_email = limiter.limit(
-    _read_limit("RESET_LIMIT_PER_EMAIL"), key_func=_get_email_key
+    _read_limit("RESET_LIMIT_PER_EMAIL"), key_func=_get_email_key, deduct_when=_is_accepted
 )
 limit_reset_forms = limiter.limit(_read_limit("RESET_FORM_LIMIT_PER_CLIENT"))
 limit_password_checks = limiter.shared_limit(
     _read_limit("PASSWORD_CHECK_LIMIT_PER_USER"), scope="password-check", key_func=_get_user_key
 )
-limit_feedback = limiter.limit(_read_limit("FEEDBACK_LIMIT_PER_USER"), key_func=_get_user_key)
+limit_feedback = limiter.limit(
+    _read_limit("FEEDBACK_LIMIT_PER_USER"), key_func=_get_user_key, deduct_when=_is_accepted
+)
 
 
 def add_retry_after_header(response: Response) -> Response:

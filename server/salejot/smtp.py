@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from contextlib import closing, suppress
 from email import charset
 
 from flask import current_app
@@ -34,6 +35,12 @@ class SmtpConnection(Connection):
         if self.mail.username:
             host.login(self.mail.username, self.mail.password)
         return host
+
+    def __exit__(self, *exception_info: object) -> None:
+        # A failed QUIT must not cause a retry, which would deliver the message twice.
+        if self.host is not None:
+            with closing(self.host), suppress(OSError):
+                self.host.quit()
 
 
 def deliver_message(message: Message) -> None:

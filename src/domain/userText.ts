@@ -20,3 +20,21 @@ export function countCharacters(text: string): number {
 export function truncateText(text: string, maxLength: number): string {
   return Array.from(text).slice(0, maxLength).join('').trimEnd();
 }
+
+export type TextError = 'required' | 'tooLong';
+
+/** Returns the error of a cleaned optional text, or undefined if it is valid. */
+export function validateOptionalText(
+  text: string,
+  maxLength: number,
+): 'tooLong' | undefined {
+  return countCharacters(text) > maxLength ? 'tooLong' : undefined;
+}
+
+/** Returns the error of a cleaned required text, or undefined if it is valid. */
+export function validateRequiredText(
+  text: string,
+  maxLength: number,
+): TextError | undefined {
+  return text === '' ? 'required' : validateOptionalText(text, maxLength);
+}

@@ -1,1 +1,38 @@
-export const entry = {} as const;
+export const entry = {
+  addTitle: 'Add entry',
+  editTitle: 'Edit entry',
+  type: 'Money in or out',
+  amount: 'Amount',
+  title: 'Title',
+  titlePlaceholder: { in: 'What did you sell?', out: 'What did you pay for?' },
+  titleRequired: 'Add a title, so you know what this was.',
+  starterTitles: ['Stock', 'Transport', 'Delivery', 'Rent', 'Supplies'],
+  date: 'Date',
+  futureDate: 'This date is in the future.',
+  note: 'Note',
+  notePlaceholder: 'Add a note',
+  sendReceipt: 'Send receipt',
+  amountLocked: 'Set by the items on receipt {{number}}',
+  amountLockedByDraft: 'Set by the items on its draft receipt',
+  saved: '{{title}} logged: {{amount}}',
+  loadFailed: "Couldn't open this entry",
+  missing: 'This entry has been deleted',
+  keys: {
+    backspace: 'Backspace',
+    multiply: 'Times',
+    add: 'Plus',
+    equals: 'Equals',
+    decimal: 'Decimal point',
+  },
+  changeAmount: {
+    title: 'Change the amount on {{number}}?',
+    message:
+      'The receipt will show {{amount}}. Share it again so that your customer has the new one.',
+    confirm: 'Change amount',
+  },
+  removeReceipt: {
+    title: 'Remove its receipt?',
+    message: "Money out can't have a receipt, so this one is removed for good.",
+    confirm: 'Remove receipt',
+  },
+} as const;

@@ -1,11 +1,37 @@
-import type { ReactNode } from 'react';
-import { BackHeader } from '../../components/layout/BackHeader';
-import { Screen } from '../../components/layout/Screen';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SaveButton } from '../../components/form/SaveButton';
+import { type EntryFields, getSignedAmount } from '../../domain/entry';
+import { useCreateEntry } from '../../hooks/entries/useEntry';
+import { useCalendar } from '../../hooks/locale/useCalendar';
+import { useMoney } from '../../hooks/locale/useMoney';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import type { StackScreenProps } from '../../navigation/routes';
+import { EntryForm } from './EntryForm';
 
-export function AddEntryScreen(): ReactNode {
+export function AddEntryScreen({
+  route,
+}: StackScreenProps<'AddEntry'>): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useMoney();
+  const showSnackbar = useSnackbar();
+  const creation = useCreateEntry();
+  // New initial values at midnight would reset the form.
+  const [openingDate] = useState(useCalendar().today);
+
+  async function saveEntry(fields: EntryFields): Promise<boolean> {
+    await creation.mutateAsync(fields);
+    const amount = formatMoney(getSignedAmount(fields), { showPlusSign: true });
+    showSnackbar(t('entry.saved', { title: fields.title, amount }));
+    return true;
+  }
+
   return (
-    <Screen>
-      <BackHeader />
-    </Screen>
+    <EntryForm
+      heading={t('entry.addTitle')}
+      initialFields={{ ...route.params, date: openingDate }}
+      onSave={saveEntry}>
+      <SaveButton />
+    </EntryForm>
   );
 }

@@ -1,0 +1,92 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FormTextField } from '../../components/form/FormTextField';
+import { SubmitErrorBanner } from '../../components/form/SubmitErrorBanner';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import type { EntryWithReceipt } from '../../domain/entry';
+import { useAppDispatch } from '../../store/hooks';
+import { snackbarDismissed } from '../../store/snackbarSlice';
+import { spacing } from '../../styles/metrics';
+import { AmountField } from './AmountField';
+import { AmountKeypad } from './AmountKeypad';
+import { EntryDateField, FutureDateWarning } from './EntryDateField';
+import { EntryHeader } from './EntryHeader';
+import { LockedAmount } from './LockedAmount';
+import { TitleField } from './TitleField';
+import { TypeToggle } from './TypeToggle';
+
+interface EntryFormLayoutProps {
+  heading: string;
+  storedEntry?: EntryWithReceipt;
+  actions: ReactNode;
+}
+
+/** The fields, with the keypad below the actions unless text is being typed. */
+export function EntryFormLayout({
+  heading,
+  storedEntry,
+  actions,
+}: EntryFormLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isNewEntry = storedEntry === undefined;
+  const [isKeypadOpen, setIsKeypadOpen] = useState(isNewEntry);
+
+  // The snackbar of the previous entry would cover the keypad.
+  useEffect(() => {
+    dispatch(snackbarDismissed());
+  }, [dispatch]);
+
+  return (
+    <ScrollScreen
+      backgroundColor="surface"
+      header={<EntryHeader title={heading} />}
+      actions={
+        <>
+          <SubmitErrorBanner />
+          {actions}
+          {isKeypadOpen && <AmountKeypad />}
+        </>
+      }>
+      <TypeToggle />
+      {storedEntry?.receipt?.hasLineItems ? (
+        <LockedAmount
+          amountMinor={storedEntry.amountMinor}
+          receiptNumber={storedEntry.receipt.number}
+        />
+      ) : (
+        <AmountField
+          autoFocus={isNewEntry}
+          isActive={isKeypadOpen}
+          onFocus={() => setIsKeypadOpen(true)}
+        />
+      )}
+      <TitleField onFocus={() => setIsKeypadOpen(false)} />
+      <View style={styles.detailRow}>
+        <EntryDateField isLabelHidden />
+        <FormTextField
+          name="note"
+          label={t('entry.note')}
+          isLabelHidden
+          placeholder={t('entry.notePlaceholder')}
+          icon="note-sticky"
+          multiline
+          onFocus={() => setIsKeypadOpen(false)}
+          style={styles.note}
+        />
+      </View>
+      <FutureDateWarning />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  detailRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+  },
+  note: { flexGrow: 1, flexBasis: 160 },
+});

@@ -1,11 +1,62 @@
 import type { ReactNode } from 'react';
-import { BackHeader } from '../../components/layout/BackHeader';
-import { Screen } from '../../components/layout/Screen';
+import { useTranslation } from 'react-i18next';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { TitleHeader } from '../../components/layout/TitleHeader';
+import { LinkRow } from '../../components/list/LinkRow';
+import { RowGroup } from '../../components/list/RowGroup';
+import type { TabScreenProps } from '../../navigation/routes';
+import { SignOutRow } from '../account/SignOutRow';
+import { BackupRow } from '../backup/BackupRow';
+import { PlanCard } from '../billing/PlanCard';
+import { SecurityRow } from '../lock/SecurityRow';
+import { RecentlyDeletedRow } from '../recentlyDeleted/RecentlyDeletedRow';
+import { RemindersSection } from '../reminders/RemindersSection';
+import { StatementRow } from '../statement/StatementRow';
+import { AppearanceRow } from './AppearanceRow';
+import { BusinessCard } from './BusinessCard';
 
-export function SettingsScreen(): ReactNode {
+export function SettingsScreen({
+  navigation,
+}: TabScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation();
   return (
-    <Screen>
-      <BackHeader />
-    </Screen>
+    <ScrollScreen header={<TitleHeader title={t('settings.title')} />}>
+      <BusinessCard onPress={() => navigation.navigate('BusinessProfile')} />
+      <PlanCard />
+      <RemindersSection />
+      <RowGroup title={t('settings.records')}>
+        <StatementRow />
+        <BackupRow />
+        <LinkRow
+          icon="table"
+          title={t('settings.spreadsheet')}
+          onPress={() => navigation.navigate('Spreadsheet')}
+        />
+        <RecentlyDeletedRow />
+      </RowGroup>
+      <RowGroup title={t('settings.app')}>
+        <AppearanceRow />
+        <SecurityRow />
+        <LinkRow
+          icon="comment-dots"
+          title={t('settings.feedback')}
+          onPress={() => navigation.navigate('Feedback')}
+        />
+        <LinkRow
+          icon="circle-info"
+          title={t('settings.about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <LinkRow
+          icon="user"
+          title={t('settings.account')}
+          subtitle={t('settings.accountDetails')}
+          onPress={() => navigation.navigate('Account')}
+        />
+        <SignOutRow />
+      </RowGroup>
+    </ScrollScreen>
   );
 }

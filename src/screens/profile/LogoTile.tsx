@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image } from 'react-native';
+import type { IconName } from '../../components/Icon';
+import { IconBadge } from '../../components/IconBadge';
+import { createThemedStyles } from '../../styles/ThemeContext';
+import { LIGHT_THEME } from '../../styles/themes';
+
+interface LogoTileProps {
+  uri: string | undefined;
+  size: number;
+  fallbackIcon: IconName;
+}
+
+export function LogoTile({
+  uri,
+  size,
+  fallbackIcon,
+}: LogoTileProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (uri === undefined) {
+    return (
+      <IconBadge
+        icon={fallbackIcon}
+        size={size}
+        shape="square"
+        backgroundColor="infoBackground"
+      />
+    );
+  }
+  return (
+    <Image
+      aria-label={t('profile.logo.image')}
+      source={{ uri }}
+      resizeMode="contain"
+      style={[
+        styles.image,
+        { width: size, height: size, borderRadius: size / 4 },
+      ]}
+    />
+  );
+}
+
+// A logo is drawn for white paper, so it keeps that ground in the dark theme.
+const useStyles = createThemedStyles(({ colors }) => ({
+  image: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: LIGHT_THEME.colors.surface,
+  },
+}));

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppPressable } from '../../components/AppPressable';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { useBusinessProfile } from '../../hooks/profile/useBusinessProfile';
+import { useLogoImage } from '../../hooks/profile/useLogoImage';
+import { useSession } from '../../hooks/session/useSession';
+import { spacing } from '../../styles/metrics';
+import { LogoTile } from '../profile/LogoTile';
+
+export function BusinessCard({ onPress }: { onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { name, currency, logoId } = useBusinessProfile();
+  const { user } = useSession();
+  const { data: logoImage } = useLogoImage(logoId);
+
+  return (
+    <AppPressable
+      aria-label={`${t('profile.title')}: ${name}`}
+      onPress={onPress}>
+      <Card style={styles.card}>
+        <LogoTile uri={logoImage?.uri} size={48} fallbackIcon="store" />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {[user.email, currency].join(' · ')}
+          </AppText>
+        </View>
+        <Icon name="chevron-right" size={13} color="textSecondary" />
+      </Card>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,10 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Matches src/screens/launch/LaunchScreen.tsx. -->
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/background" />
+    <item
+        android:width="96dp"
+        android:height="96dp"
+        android:drawable="@drawable/app_mark"
+        android:gravity="center" />
+</layer-list>

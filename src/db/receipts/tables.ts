@@ -8,6 +8,7 @@ interface ReceiptTable {
   issued_at: string | null;
   customer_name: string | null;
   show_note: Generated<0 | 1>;
+  /** Read only once issued, like the copy of the business details below. */
   watermark: 0 | 1;
   business_name: string | null;
   currency: string | null;
@@ -23,6 +24,7 @@ interface LineItemTable {
   description: string;
   quantity_thousandths: number;
   unit_price_minor: number;
+  total_minor: number;
 }
 
 export interface ReceiptTables {

@@ -24,6 +24,7 @@ export const RECEIPT_STATEMENTS = [
     description TEXT NOT NULL CHECK (length(description) BETWEEN 1 AND 80),
     quantity_thousandths INTEGER NOT NULL CHECK (quantity_thousandths > 0),
     unit_price_minor INTEGER NOT NULL CHECK (unit_price_minor >= 0),
+    total_minor INTEGER NOT NULL CHECK (total_minor >= 0),
     UNIQUE (receipt_id, line_index)
   ) STRICT`,
 

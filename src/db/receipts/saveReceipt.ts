@@ -1,0 +1,95 @@
+import { v4 as createUuid } from 'uuid';
+import type { EntryFields } from '../../domain/entry';
+import {
+  type LineItem,
+  type ReceiptFields,
+  type ReceiptInput,
+  sumLineTotals,
+} from '../../domain/receipt/receipt';
+import { createEntry, updateEntry } from '../entries/entries';
+import type { JournalDatabase } from '../schema';
+import { runInTransaction } from '../transaction';
+import { copyBusinessDetails } from './issueDetails';
+import { requireSale } from './sales';
+
+/**
+ * Stores a sale with its receipt, and returns the entry's id. A new receipt is a
+ * draft. An issued one keeps its number and takes the current business details.
+ */
+export function saveReceipt(
+  database: JournalDatabase,
+  { entryId, sale, receipt }: ReceiptInput,
+  now: Date,
+): Promise<string> {
+  return runInTransaction(database, async transaction => {
+    assertAmountMatchesItems(sale.amountMinor, receipt.items);
+    const fields: EntryFields = { ...sale, type: 'in' };
+    const { id } =
+      entryId === undefined
+        ? await createEntry(transaction, fields, now)
+        : await requireSale(transaction, entryId);
+    const storedReceipt = await upsertReceipt(transaction, id, receipt);
+    await replaceLineItems(transaction, storedReceipt.id, receipt.items);
+    if (storedReceipt.status === 'issued') {
+      await copyBusinessDetails(transaction, id);
+    }
+    // Also runs for a new entry, to add the customer to its search text.
+    await updateEntry(transaction, { ...fields, id }, now);
+    return id;
+  });
+}
+
+function assertAmountMatchesItems(
+  amountMinor: number,
+  items: readonly LineItem[],
+): void {
+  if (items.length > 0 && amountMinor !== sumLineTotals(items)) {
+    throw new Error('sale.amountMinor differs from the sum of receipt.items');
+  }
+}
+
+function upsertReceipt(
+  database: JournalDatabase,
+  entryId: string,
+  { customerName, showNote }: ReceiptFields,
+): Promise<{ id: string; status: 'draft' | 'issued' }> {
+  const columns = {
+    customer_name: customerName,
+    show_note: showNote ? 1 : 0,
+  } as const;
+  return database
+    .insertInto('receipt')
+    .values({
+      ...columns,
+      id: createUuid(),
+      entry_id: entryId,
+      status: 'draft',
+      watermark: 0,
+    })
+    .onConflict(conflict => conflict.column('entry_id').doUpdateSet(columns))
+    .returning(['id', 'status'])
+    .executeTakeFirstOrThrow();
+}
+
+async function replaceLineItems(
+  database: JournalDatabase,
+  receiptId: string,
+  items: readonly LineItem[],
+): Promise<void> {
+  await database
+    .deleteFrom('line_item')
+    .where('receipt_id', '=', receiptId)
+    .execute();
+  const rows = items.map((item, index) => ({
+    id: createUuid(),
+    receipt_id: receiptId,
+    line_index: index,
+    description: item.description,
+    quantity_thousandths: item.quantityThousandths,
+    unit_price_minor: item.unitPriceMinor,
+    total_minor: item.totalMinor,
+  }));
+  if (rows.length > 0) {
+    await database.insertInto('line_item').values(rows).execute();
+  }
+}

@@ -62,24 +62,7 @@ module.exports = [
     ignores: TEST_FILES,
     plugins: { i18next: i18nextPlugin },
     rules: {
-      'i18next/no-literal-string': [
-        'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': {
-            include: [
-              'label',
-              'title',
-              'subtitle',
-              'message',
-              'placeholder',
-              'aria-label',
-              'accessibilityLabel',
-            ],
-          },
-          callees: { exclude: ['t', 'format\\w+', 'render\\w+'] },
-        },
-      ],
+      'i18next/no-literal-string': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-default-export': 'error',
       'import-x/no-restricted-paths': ['error', { zones: importZones }],

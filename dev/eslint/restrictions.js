@@ -43,6 +43,11 @@ const reactImports = [
 ];
 
 const syntax = [
+  {
+    selector:
+      'JSXAttribute[name.name=/^(label|title|subtitle|message|placeholder|aria-label|accessibilityLabel)$/] > Literal',
+    message: 'Text that users see comes from i18next.',
+  },
   { selector: "Property[key.name='presentation']", message: MODAL_MESSAGE },
   {
     selector: "NewExpression[callee.name='Date'][arguments.length=0]",

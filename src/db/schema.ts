@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { BackupTables } from './backup/tables';
+import type { CsvTables } from './csv/tables';
 import type { EntitlementTables } from './entitlement/tables';
 import type { EntryTables } from './entries/tables';
 import type { ProfileTables } from './profile/tables';
@@ -10,6 +11,7 @@ import type { TotalsTables } from './totals/tables';
 export interface JournalSchema
   extends
     BackupTables,
+    CsvTables,
     EntitlementTables,
     EntryTables,
     ProfileTables,

@@ -14,18 +14,22 @@ const PRESETS = ['thisMonth', 'lastMonth', 'thisYear'] as const;
 interface PresetRangeFieldsProps {
   range: DateRange;
   onChange(range: DateRange): void;
+  /** More chips, shown before the presets. */
+  children?: ReactNode;
 }
 
 /** From and To fields under chips that fill in the common ranges. */
 export function PresetRangeFields({
   range,
   onChange,
+  children,
 }: PresetRangeFieldsProps): ReactNode {
   const { t } = useTranslation();
   const calendar = useCalendar();
   return (
     <View style={styles.container}>
       <ChipRow>
+        {children}
         {PRESETS.map(kind => {
           const presetRange = getPeriodRange({ kind }, calendar);
           return (

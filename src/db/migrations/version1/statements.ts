@@ -1,4 +1,5 @@
 import { BACKUP_STATEMENTS } from './backup';
+import { CSV_STATEMENTS } from './csv';
 import { ENTITLEMENT_STATEMENTS } from './entitlement';
 import { ENTRY_STATEMENTS } from './entries';
 import { PROFILE_STATEMENTS } from './profile';
@@ -18,4 +19,5 @@ export const VERSION_1_STATEMENTS = [
   ...ENTITLEMENT_STATEMENTS,
   ...REMINDER_STATEMENTS,
   ...BACKUP_STATEMENTS,
+  ...CSV_STATEMENTS,
 ];

@@ -71,6 +71,8 @@ export interface Theme {
   headerGradient: string[];
   /** A `boxShadow` value. */
   cardShadow: string | undefined;
+  /** A `boxShadow` value for cards that float over artwork. */
+  raisedShadow: string;
 }
 
 export const LIGHT_THEME: Theme = {
@@ -78,6 +80,7 @@ export const LIGHT_THEME: Theme = {
   colors: LIGHT_COLORS,
   headerGradient: ['#D1CCFF', '#8CE6F3', '#7AF0C4', '#C7FB33'],
   cardShadow: '0 2px 10px #2522330F',
+  raisedShadow: '0 12px 32px #25223324',
 };
 
 export const DARK_THEME: Theme = {
@@ -85,6 +88,7 @@ export const DARK_THEME: Theme = {
   colors: DARK_COLORS,
   headerGradient: ['#3B3570', '#1B5566', '#14604A', '#3F5E10'],
   cardShadow: undefined,
+  raisedShadow: '0 12px 32px #00000066',
 };
 
 export const BRAND_GRADIENT = ['#C6C2FF', '#72E1F5', '#53EFAE', '#B5FA01'];

@@ -12,6 +12,8 @@ interface ScrollScreenProps extends ScreenProps {
   /** Stays at the bottom, above the keyboard. */
   actions?: ReactNode;
   actionBarColor?: ScreenProps['backgroundColor'];
+  /** Height below the focused field that stays above the keyboard. */
+  keyboardOffset?: number;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +23,7 @@ export function ScrollScreen({
   header,
   actions,
   actionBarColor = backgroundColor,
+  keyboardOffset = spacing.xl,
   contentStyle,
   children,
 }: ScrollScreenProps): ReactNode {
@@ -32,7 +35,7 @@ export function ScrollScreen({
     <Screen backgroundColor={backgroundColor}>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={actionBarHeight + spacing.xl}
+        bottomOffset={actionBarHeight + keyboardOffset}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,

@@ -8,6 +8,7 @@ export const shared = {
   dismiss: 'Dismiss',
   done: 'Done',
   loading: 'Loading',
+  notificationChannel: 'Reminders',
   optional: 'optional',
   retry: 'Retry',
   save: 'Save',

@@ -1,27 +1,19 @@
-import pTimeout from 'p-timeout';
 import { v4 as createUuid } from 'uuid';
 import { type Logo, MAX_LOGO_SIDE_LENGTH } from '../../domain/businessProfile';
 import type { Services } from '../../services/Services';
-
-const RESIZE_TIMEOUT_MS = 20_000;
+import { pickResizedImage } from '../pickResizedImage';
 
 /** Picks a photo and downscales it to a PNG. Resolves to null on cancel. */
-export async function pickLogo({
-  imagePicker,
-  imageResizer,
-  files,
-}: Services): Promise<Logo | null> {
-  const image = await imagePicker.pickImage();
+export async function pickLogo(services: Services): Promise<Logo | null> {
+  const { files } = services;
+  const image = await pickResizedImage(services, {
+    maxSideLength: MAX_LOGO_SIDE_LENGTH,
+    format: 'png',
+  });
   if (image === null) {
     return null;
   }
-  const { filePath, width, height } = await pTimeout(
-    imageResizer.resizeImage(image, {
-      maxSideLength: MAX_LOGO_SIDE_LENGTH,
-      format: 'png',
-    }),
-    { milliseconds: RESIZE_TIMEOUT_MS },
-  );
+  const { filePath, width, height } = image;
   const pngBase64 = await files.readFile(filePath, 'base64');
   await files.deletePath(filePath);
   if (

@@ -1,6 +1,7 @@
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { v4 as createUuid } from 'uuid';
 import type { JournalDatabase } from '../schema';
+import { restoreDeletedEntries } from './deletedEntries';
 import { IS_NOT_DELETED } from './expressions';
 
 export interface Deletion {
@@ -41,12 +42,7 @@ export async function undoDeletion(
   database: JournalDatabase,
   deletionId: string,
 ): Promise<void> {
-  await database
-    .updateTable('entry')
-    .set({ deleted: 0, deletion_id: null, deleted_at: null })
-    .where(sql<SqlBool>`entry.deleted = 1`)
-    .where('deletion_id', '=', deletionId)
-    .execute();
+  await restoreDeletedEntries(database, { kind: 'deletion', deletionId });
 }
 
 /** Binds `values` as one JSON array, which no parameter limit restricts. */

@@ -20,7 +20,8 @@ export const ENTRY_STATEMENTS = [
     ON entry (date, type, amount_minor) WHERE deleted = 0`,
 
   `CREATE INDEX entry_activity_index
-    ON entry (date, sequence_number, type, search_text) WHERE deleted = 0`,
+    ON entry (date, sequence_number, type, amount_minor, search_text)
+    WHERE deleted = 0`,
 
   `CREATE INDEX entry_title_index
     ON entry (title_key, type, date, sequence_number, amount_minor)
@@ -28,6 +29,9 @@ export const ENTRY_STATEMENTS = [
 
   `CREATE INDEX entry_deleted_index
     ON entry (deleted_at, sequence_number) WHERE deleted = 1`,
+
+  `CREATE INDEX entry_deletion_index
+    ON entry (deletion_id) WHERE deleted = 1`,
 
   `CREATE TABLE recent_title (
     type TEXT NOT NULL CHECK (type IN ('in', 'out')),

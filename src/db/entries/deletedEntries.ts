@@ -1,0 +1,118 @@
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import type {
+  DeletedEntry,
+  DeletedEntryFilter,
+} from '../../domain/activity/deletedEntry';
+import type { PageRequest } from '../../domain/activity/pageRequest';
+import { deleteUnusedLogos } from '../profile/logos';
+import type { JournalDatabase } from '../schema';
+import { runInTransaction } from '../transaction';
+import { ENTRY_COLUMNS, IS_NOT_DELETED } from './expressions';
+
+/** SQLite uses the partial indexes only for this exact, literal condition. */
+const IS_DELETED = sql<SqlBool>`entry.deleted = 1`;
+
+/** Returns one page of the deleted entries, most recently deleted first. */
+export function listDeletedEntries(
+  database: JournalDatabase,
+  {
+    after,
+    limit,
+  }: PageRequest<Pick<DeletedEntry, 'deletedAt' | 'sequenceNumber'>>,
+): Promise<DeletedEntry[]> {
+  let query = database.selectFrom('entry').where(IS_DELETED);
+  if (after !== null) {
+    query = query.where(
+      sql<SqlBool>`(entry.deleted_at, entry.sequence_number) < (${after.deletedAt}, ${after.sequenceNumber})`,
+    );
+  }
+  return query
+    .select([
+      ...ENTRY_COLUMNS,
+      'entry.sequence_number as sequenceNumber',
+      'entry.deletion_id as deletionId',
+      'entry.deleted_at as deletedAt',
+    ])
+    .$narrowType<{ deletionId: string; deletedAt: string }>()
+    .orderBy('entry.deleted_at', 'desc')
+    .orderBy('entry.sequence_number', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+export async function countDeletedEntries(
+  database: JournalDatabase,
+  filter: DeletedEntryFilter,
+): Promise<number> {
+  const { entryCount } = await database
+    .selectFrom('entry')
+    .select(sql<number>`count(*)`.as('entryCount'))
+    .where(toCondition(filter))
+    .executeTakeFirstOrThrow();
+  return entryCount;
+}
+
+/** Puts the entries back with their receipts, and returns their count. */
+export async function restoreDeletedEntries(
+  database: JournalDatabase,
+  filter: DeletedEntryFilter,
+): Promise<number> {
+  const { numUpdatedRows } = await database
+    .updateTable('entry')
+    .set({ deleted: 0, deletion_id: null, deleted_at: null })
+    .where(toCondition(filter))
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
+}
+
+/**
+ * Removes the entries for good, with their receipts and line items (by
+ * cascade) and the recent titles and logos that nothing else uses.
+ */
+export function purgeDeletedEntries(
+  database: JournalDatabase,
+  filter: DeletedEntryFilter,
+): Promise<{ entryCount: number; deletedLogoIds: string[] }> {
+  return runInTransaction(database, async transaction => {
+    const entryCount = await countDeletedEntries(transaction, filter);
+    if (entryCount === 0) {
+      return { entryCount, deletedLogoIds: [] };
+    }
+    await transaction.deleteFrom('entry').where(toCondition(filter)).execute();
+    await deleteUnusedRecentTitles(transaction);
+    return { entryCount, deletedLogoIds: await deleteUnusedLogos(transaction) };
+  });
+}
+
+/** Keeps the title of a deleted entry, which can still be restored. */
+async function deleteUnusedRecentTitles(
+  database: JournalDatabase,
+): Promise<void> {
+  await sql`
+    delete from recent_title
+    where (type, title_key) in (
+      select type, title_key from recent_title as candidate
+      where not exists (
+        select 1 from entry
+        where ${IS_NOT_DELETED}
+          and entry.title_key = candidate.title_key
+          and entry.type = candidate.type
+      )
+      except
+      select type, title_key from entry where ${IS_DELETED}
+    )
+  `.execute(database);
+}
+
+function toCondition(filter: DeletedEntryFilter): RawBuilder<SqlBool> {
+  switch (filter.kind) {
+    case 'all':
+      return IS_DELETED;
+    case 'entry':
+      return sql`${IS_DELETED} and entry.id = ${filter.entryId}`;
+    case 'deletion':
+      return sql`${IS_DELETED} and entry.deletion_id = ${filter.deletionId}`;
+    case 'expired':
+      return sql`${IS_DELETED} and entry.deleted_at <= ${filter.cutoff.toISOString()}`;
+  }
+}

@@ -1,19 +1,22 @@
 import { useEffect } from 'react';
-import { useServices } from '../../services/ServicesContext';
-import { useAppDispatch } from '../../store/hooks';
-import { sessionEnded, sessionStarted } from '../../store/sessionSlice';
-import { readStoredSession } from '../../workflows/session/storedSession';
+import { useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/sessionSlice';
+import { restoreSession } from '../../workflows/session/startSession';
+import {
+  watchAccount,
+  watchRevocations,
+} from '../../workflows/session/watchAccount';
+import { useSessionScope } from './useSessionScope';
 
+/** Restores the stored session and keeps it in sync with the server. */
 export function useSessionLifecycle(): void {
-  const { secureStorage } = useServices();
-  const dispatch = useAppDispatch();
+  const scope = useSessionScope();
+  const userId = useAppSelector(state => selectUser(state)?.id);
+
   useEffect(() => {
-    void readStoredSession(secureStorage).then(session =>
-      dispatch(
-        session
-          ? sessionStarted({ user: session.user, origin: 'stored' })
-          : sessionEnded(),
-      ),
-    );
-  }, [secureStorage, dispatch]);
+    void restoreSession(scope);
+    return watchRevocations(scope);
+  }, [scope]);
+
+  useEffect(() => (userId ? watchAccount(scope) : undefined), [scope, userId]);
 }

@@ -1,9 +1,8 @@
-import { useAppDispatch } from '../../store/hooks';
-import { sessionEnded } from '../../store/sessionSlice';
+import { signOut } from '../../workflows/session/endSession';
+import { useSessionScope } from './useSessionScope';
 
+/** The returned function works offline, keeps the journal and never rejects. */
 export function useSignOut(): () => Promise<void> {
-  const dispatch = useAppDispatch();
-  return async () => {
-    dispatch(sessionEnded());
-  };
+  const scope = useSessionScope();
+  return () => signOut(scope);
 }

@@ -1,11 +1,76 @@
 import type { ReactNode } from 'react';
-import { BackHeader } from '../../components/layout/BackHeader';
-import { Screen } from '../../components/layout/Screen';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { LinkRow } from '../../components/list/LinkRow';
+import { Row } from '../../components/list/Row';
+import { RowGroup } from '../../components/list/RowGroup';
+import { validateCurrentPassword } from '../../domain/account/fieldRules';
+import { useAccountActions } from '../../hooks/account/useAccountActions';
+import { useSession } from '../../hooks/session/useSession';
+import type { StackScreenProps } from '../../navigation/routes';
+import { AccountFormLayout } from './AccountFormLayout';
+import { PasswordField } from './form/PasswordField';
+import { RequestForm } from './form/RequestForm';
+import { SubmitButton } from './form/SubmitButton';
 
-export function DeleteAccountScreen(): ReactNode {
+export function DeleteAccountScreen({
+  navigation,
+}: StackScreenProps<'DeleteAccount'>): ReactNode {
+  const { t } = useTranslation();
+  const { deleteAccount } = useAccountActions();
+
   return (
-    <Screen>
-      <BackHeader />
-    </Screen>
+    <RequestForm
+      initialValues={{ password: '' }}
+      validators={{ password: validateCurrentPassword }}
+      onSubmit={({ password }) => deleteAccount(password)}>
+      <AccountFormLayout
+        title={t('account.deletion.title')}
+        submitButton={
+          <SubmitButton variant="danger" label={t('account.deletion.submit')} />
+        }>
+        <DeletionConsequences />
+        <RowGroup>
+          <LinkRow
+            icon="shield-halved"
+            title={t('account.backUpFirst')}
+            subtitle={t('account.deletion.backupMessage')}
+            onPress={() => navigation.navigate('Backup')}
+          />
+        </RowGroup>
+        <PasswordField
+          label={t('account.deletion.password')}
+          // Only the labelled button deletes, never the return key.
+          enterKeyHint="done"
+          onSubmitEditing={() => Keyboard.dismiss()}
+        />
+      </AccountFormLayout>
+    </RequestForm>
+  );
+}
+
+function DeletionConsequences(): ReactNode {
+  const { t } = useTranslation();
+  const { email } = useSession().user;
+  return (
+    <RowGroup>
+      <Row
+        isDestructive
+        icon="user-xmark"
+        title={t('account.deletion.accountTitle')}
+        subtitle={t('account.deletion.accountMessage', { email })}
+      />
+      <Row
+        isDestructive
+        icon="trash"
+        title={t('account.deletion.journalTitle')}
+        subtitle={t('account.deletion.journalMessage')}
+      />
+      <Row
+        icon="credit-card"
+        title={t('account.deletion.subscriptionTitle')}
+        subtitle={t('account.deletion.subscriptionMessage')}
+      />
+    </RowGroup>
   );
 }

@@ -1,0 +1,87 @@
+import { type Duration, sub } from 'date-fns';
+import {
+  addDaysToDate,
+  countDays,
+  type DateRange,
+  getMonthRange,
+  toLocalDate,
+  toLocalNoon,
+} from '../localDate';
+import { type Calendar, getPeriodRange, type Period } from '../periods';
+import { calculateProfit, type Totals } from '../totals';
+
+export interface ComparedRanges {
+  currentRange: DateRange;
+  previousRange: DateRange;
+}
+
+export interface Comparison extends ComparedRanges {
+  currentTotals: Totals;
+  previousTotals: Totals;
+}
+
+export type ProfitTrend = 'same' | 'more' | 'less' | 'better' | 'worse';
+
+interface ProfitChange {
+  /** `better` or `worse` if a side is a loss, where "more" would be ambiguous. */
+  trend: ProfitTrend;
+  /** Never negative. */
+  differenceMinor: bigint;
+}
+
+const RUNNING_PERIOD_DURATIONS = {
+  today: { days: 1 },
+  thisWeek: { weeks: 1 },
+  thisMonth: { months: 1 },
+  thisYear: { years: 1 },
+} satisfies Record<string, Duration>;
+
+/**
+ * A running period is cut at today and compared with the same part of the
+ * previous one, Last month with the whole month before, and a custom range
+ * with the equally long range before it.
+ */
+export function getComparedRanges(
+  period: Period,
+  calendar: Calendar,
+): ComparedRanges {
+  const range = getPeriodRange(period, calendar);
+  if (period.kind === 'lastMonth') {
+    const previousRange = getMonthRange(addDaysToDate(range.start, -1));
+    return { currentRange: range, previousRange };
+  }
+  if (period.kind === 'custom') {
+    const previousRange = shiftRangeBack(range, { days: countDays(range) });
+    return { currentRange: range, previousRange };
+  }
+  const currentRange = { start: range.start, end: calendar.today };
+  const duration = RUNNING_PERIOD_DURATIONS[period.kind];
+  return {
+    currentRange,
+    previousRange: shiftRangeBack(currentRange, duration),
+  };
+}
+
+export function calculateProfitChange({
+  currentTotals,
+  previousTotals,
+}: Pick<Comparison, 'currentTotals' | 'previousTotals'>): ProfitChange {
+  const currentMinor = calculateProfit(currentTotals);
+  const previousMinor = calculateProfit(previousTotals);
+  const changeMinor = currentMinor - previousMinor;
+  const hasLoss = currentMinor < 0n || previousMinor < 0n;
+  if (changeMinor === 0n) {
+    return { trend: 'same', differenceMinor: 0n };
+  }
+  return changeMinor > 0n
+    ? { trend: hasLoss ? 'better' : 'more', differenceMinor: changeMinor }
+    : { trend: hasLoss ? 'worse' : 'less', differenceMinor: -changeMinor };
+}
+
+/** A day that the earlier month lacks becomes that month's last day. */
+function shiftRangeBack(range: DateRange, duration: Duration): DateRange {
+  return {
+    start: toLocalDate(sub(toLocalNoon(range.start), duration)),
+    end: toLocalDate(sub(toLocalNoon(range.end), duration)),
+  };
+}

@@ -1,0 +1,19 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles/metrics';
+
+/** Two children at opposite ends of a line. The second wraps if it must. */
+export function SplitRow({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+});

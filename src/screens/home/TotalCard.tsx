@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppPressable } from '../../components/AppPressable';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { FittedText } from '../../components/FittedText';
+import { IconBadge } from '../../components/IconBadge';
+import { Shimmer } from '../../components/Shimmer';
+import { Tag } from '../../components/Tag';
+import type { EntryType } from '../../domain/entry';
+import type { Overview } from '../../domain/figures/overview';
+import { calculatePercentChange } from '../../domain/figures/ratios';
+import { getTypeTotal } from '../../domain/figures/typeTotals';
+import { useLocale } from '../../hooks/locale/useLocale';
+import { useMoney } from '../../hooks/locale/useMoney';
+import { spacing } from '../../styles/metrics';
+import { ENTRY_TYPE_STYLES } from './entryTypeStyles';
+import { SplitRow } from './SplitRow';
+import { useLastUpdatedText } from './useLastUpdatedText';
+import { useOpenActivity } from './useOpenActivity';
+
+interface TotalCardProps {
+  type: EntryType;
+  overview: Overview;
+}
+
+export function TotalCard({ type, overview }: TotalCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useMoney();
+  const openActivity = useOpenActivity();
+  const { status, figures, range } = overview;
+  const change = usePercentChangeText(type, overview);
+  const lastUpdatedText = useLastUpdatedText(figures);
+  const label = t(`shared.entryTypes.${type}`);
+  const amount = figures
+    ? formatMoney(getTypeTotal(figures, type))
+    : t('home.stale.noAmount');
+  const detail = status === 'stale' ? lastUpdatedText : change?.description;
+
+  return (
+    <AppPressable
+      aria-label={[label, amount, detail].filter(Boolean).join(', ')}
+      aria-busy={status === 'loading'}
+      accessibilityHint={t('home.openEntriesHint')}
+      onPress={() => openActivity({ type, range })}
+      style={styles.fill}>
+      <Card style={styles.fill}>
+        <SplitRow>
+          <IconBadge size={28} {...ENTRY_TYPE_STYLES[type].badge} />
+          {change && <Tag label={change.badge} />}
+        </SplitRow>
+        <AppText variant="caption" color="textSecondary" style={styles.label}>
+          {label}
+        </AppText>
+        {status === 'loading' ? (
+          <View style={styles.shimmer}>
+            <Shimmer width="80%" height={18} />
+          </View>
+        ) : (
+          <FittedText variant="heading">{amount}</FittedText>
+        )}
+        {status === 'stale' && (
+          <AppText variant="caption" color="textSecondary">
+            {lastUpdatedText}
+          </AppText>
+        )}
+      </Card>
+    </AppPressable>
+  );
+}
+
+/** Returns null without a base to compare with, or if the change rounds to 0%. */
+function usePercentChangeText(
+  type: EntryType,
+  overview: Overview,
+): { badge: string; description: string } | null {
+  const { t } = useTranslation();
+  const { formatCount } = useLocale();
+  if (overview.status !== 'current' || !overview.figures.comparison) {
+    return null;
+  }
+  const { currentTotals, previousTotals } = overview.figures.comparison;
+  const change = calculatePercentChange(
+    getTypeTotal(currentTotals, type),
+    getTypeTotal(previousTotals, type),
+  );
+  if (change === null || change === 0) {
+    return null;
+  }
+  const direction = change > 0 ? 'up' : 'down';
+  const percent = formatCount(Math.abs(change));
+  return {
+    badge: t(`home.percentChange.${direction}.badge`, { percent }),
+    description: t(`home.percentChange.${direction}.description`, { percent }),
+  };
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  label: { marginTop: 10 },
+  shimmer: { paddingVertical: spacing.xs },
+});

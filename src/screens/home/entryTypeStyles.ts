@@ -1,0 +1,27 @@
+import type { IconName } from '../../components/Icon';
+import type { EntryType } from '../../domain/entry';
+import type { ColorName } from '../../styles/themes';
+
+interface EntryTypeStyle {
+  fill: ColorName;
+  badge: { icon: IconName; color: ColorName; backgroundColor: ColorName };
+}
+
+export const ENTRY_TYPE_STYLES: Record<EntryType, EntryTypeStyle> = {
+  in: {
+    fill: 'moneyInFill',
+    badge: {
+      icon: 'arrow-down',
+      color: 'moneyInText',
+      backgroundColor: 'moneyInBackground',
+    },
+  },
+  out: {
+    fill: 'moneyOutFill',
+    badge: {
+      icon: 'arrow-up',
+      color: 'dangerText',
+      backgroundColor: 'dangerBackground',
+    },
+  },
+};

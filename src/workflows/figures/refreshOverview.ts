@@ -1,0 +1,107 @@
+import type { JournalDatabase } from '../../db/schema';
+import { listDailyTotals } from '../../db/totals/dailyTotals';
+import { getEntryPresence } from '../../db/totals/entryPresence';
+import {
+  getStoredTotals,
+  markTotalsStale,
+  storeTotals,
+} from '../../db/totals/storedTotals';
+import { listTitleGroups } from '../../db/totals/titleGroups';
+import { runInTransaction } from '../../db/transaction';
+import {
+  type ComparedRanges,
+  type Comparison,
+  getComparedRanges,
+} from '../../domain/figures/comparison';
+import {
+  applyNewMonthRule,
+  type DisplayedPeriod,
+  getRequestedPeriod,
+  type PeriodRequest,
+} from '../../domain/figures/displayedPeriod';
+import type {
+  CurrentOverview,
+  Figures,
+  StaleOverview,
+} from '../../domain/figures/overview';
+import { isInRange } from '../../domain/localDate';
+import type { Calendar } from '../../domain/periods';
+import { type DailyTotals, sumTotals } from '../../domain/totals';
+import type { JournalScope } from '../journal';
+
+const TOP_GROUP_COUNT = 4;
+
+/**
+ * Aggregates the requested period and stores its totals. Never rejects: a
+ * failed aggregate is reported and yields the stored totals, marked stale.
+ */
+export async function refreshOverview(
+  scope: JournalScope,
+  request: PeriodRequest,
+): Promise<CurrentOverview | StaleOverview> {
+  const { database } = scope;
+  const { reportError } = scope.services.crashReporter;
+  let displayed = getRequestedPeriod(request);
+  try {
+    const presence = await getEntryPresence(database, request.calendar.today);
+    displayed = applyNewMonthRule(request, presence);
+    const figures = await computeFigures(scope, displayed, request.calendar);
+    // The figures are current even if they cannot be stored, as on a full disk.
+    await storeTotals(database, displayed.range, figures).catch(reportError);
+    const isJournalEmpty = !presence.hasEntries;
+    return { ...displayed, status: 'current', figures, isJournalEmpty };
+  } catch (error) {
+    reportError(error);
+    return loadStaleOverview(scope, displayed);
+  }
+}
+
+/** One transaction keeps a write from landing between the aggregates. */
+function computeFigures(
+  { database, services }: JournalScope,
+  { period, range }: DisplayedPeriod,
+  calendar: Calendar,
+): Promise<Figures> {
+  const comparedRanges = getComparedRanges(period, calendar);
+  const groupQuery = { range, limit: TOP_GROUP_COUNT };
+  return runInTransaction(database, async transaction => {
+    const dailyTotals = await listDailyTotals(transaction, range);
+    return {
+      ...sumTotals(dailyTotals),
+      dailyTotals,
+      comparison: await compareTotals(transaction, dailyTotals, comparedRanges),
+      topGroups: {
+        in: await listTitleGroups(transaction, { ...groupQuery, type: 'in' }),
+        out: await listTitleGroups(transaction, { ...groupQuery, type: 'out' }),
+      },
+      computedAt: services.clock.getNow(),
+    };
+  });
+}
+
+async function compareTotals(
+  database: JournalDatabase,
+  dailyTotals: readonly DailyTotals[],
+  ranges: ComparedRanges,
+): Promise<Comparison | null> {
+  const currentTotals = sumTotals(
+    dailyTotals.filter(day => isInRange(day.date, ranges.currentRange)),
+  );
+  const previousTotals = sumTotals(
+    await listDailyTotals(database, ranges.previousRange),
+  );
+  return currentTotals.entryCount > 0 && previousTotals.entryCount > 0
+    ? { ...ranges, currentTotals, previousTotals }
+    : null;
+}
+
+async function loadStaleOverview(
+  { database, services }: JournalScope,
+  displayed: DisplayedPeriod,
+): Promise<StaleOverview> {
+  const { reportError } = services.crashReporter;
+  const { range } = displayed;
+  await markTotalsStale(database, range).catch(reportError);
+  const totals = await getStoredTotals(database, range).catch(reportError);
+  return { ...displayed, status: 'stale', figures: totals ?? null };
+}

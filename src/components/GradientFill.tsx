@@ -10,13 +10,18 @@ const TOP_RIGHT = { x: 1, y: 0 };
 export function GradientFill({
   variant,
 }: {
-  variant: 'header' | 'brand';
+  variant: 'header' | 'loss' | 'brand';
 }): ReactNode {
   const { Gradient } = useServices().nativeViews;
-  const { headerGradient } = useTheme();
+  const { headerGradient, lossGradient } = useTheme();
+  const gradients = {
+    header: headerGradient,
+    loss: lossGradient,
+    brand: BRAND_GRADIENT,
+  };
   return (
     <Gradient
-      colors={variant === 'header' ? headerGradient : BRAND_GRADIENT}
+      colors={gradients[variant]}
       locations={GRADIENT_LOCATIONS}
       start={BOTTOM_LEFT}
       end={TOP_RIGHT}

@@ -31,6 +31,16 @@ export function TabBar({
   const focusedRoute = state.routes[state.index];
   const focusedOptions = focusedRoute && descriptors[focusedRoute.key]?.options;
 
+  function selectTab(name: TabName): void {
+    // `useScrollToTop` listens for a press on the focused tab.
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes.find(route => route.name === name)?.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  }
+
   function renderTab(name: TabName): ReactNode {
     const isSelected = name === focusedRoute?.name;
     return (
@@ -38,7 +48,7 @@ export function TabBar({
         role="tab"
         aria-label={t(`shell.tabs.${name}`)}
         aria-selected={isSelected}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => selectTab(name)}
         style={styles.slot}>
         <Icon
           name={TAB_ICONS[name]}

@@ -69,6 +69,8 @@ export interface Theme {
   colors: Record<ColorName, string>;
   /** From the bottom left to the top right. */
   headerGradient: string[];
+  /** Replaces `headerGradient` while Home shows a loss. */
+  lossGradient: string[];
   /** A `boxShadow` value. */
   cardShadow: string | undefined;
   /** A `boxShadow` value for cards that float over artwork. */
@@ -79,6 +81,7 @@ export const LIGHT_THEME: Theme = {
   isDark: false,
   colors: LIGHT_COLORS,
   headerGradient: ['#D1CCFF', '#8CE6F3', '#7AF0C4', '#C7FB33'],
+  lossGradient: ['#D1CCFF', '#F3CDEB', '#FDC9C2', '#FDE3A7'],
   cardShadow: '0 2px 10px #2522330F',
   raisedShadow: '0 12px 32px #25223324',
 };
@@ -87,6 +90,7 @@ export const DARK_THEME: Theme = {
   isDark: true,
   colors: DARK_COLORS,
   headerGradient: ['#3B3570', '#1B5566', '#14604A', '#3F5E10'],
+  lossGradient: ['#3B3570', '#532F5C', '#632F3A', '#5E4316'],
   cardShadow: undefined,
   raisedShadow: '0 12px 32px #00000066',
 };

@@ -1,7 +1,7 @@
 import { purgeDeletedEntries } from '../../db/entries/deletedEntries';
 import type { DeletedEntryFilter } from '../../domain/activity/deletedEntry';
 import type { JournalScope } from '../journal';
-import { deleteLogoFile } from '../profile/logoFiles';
+import { deleteLogoFiles } from '../profile/logoFiles';
 
 /** Removes deleted entries and their logo files, and returns the entry count. */
 export async function purgeEntries(
@@ -12,9 +12,6 @@ export async function purgeEntries(
     scope.database,
     filter,
   );
-  // The purge is committed, so a leftover file must not fail it.
-  await Promise.all(
-    deletedLogoIds.map(logoId => deleteLogoFile(scope, logoId)),
-  ).catch(scope.services.crashReporter.reportError);
+  await deleteLogoFiles(scope, deletedLogoIds);
   return entryCount;
 }

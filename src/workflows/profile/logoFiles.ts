@@ -25,11 +25,15 @@ export async function getLogoImage(
   };
 }
 
-export function deleteLogoFile(
+/** Never rejects: the rows are gone, so a leftover file is only reported. */
+export async function deleteLogoFiles(
   scope: JournalScope,
-  logoId: string,
+  logoIds: readonly string[],
 ): Promise<void> {
-  return scope.services.files.deletePath(getLogoPath(scope, logoId));
+  const { files, crashReporter } = scope.services;
+  await Promise.all(
+    logoIds.map(logoId => files.deletePath(getLogoPath(scope, logoId))),
+  ).catch(crashReporter.reportError);
 }
 
 function getLogoDirectory({ fileDirectory }: JournalScope): string {

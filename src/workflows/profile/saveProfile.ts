@@ -1,7 +1,7 @@
 import { saveBusinessProfile } from '../../db/profile/businessProfile';
 import type { BusinessProfile, Logo } from '../../domain/businessProfile';
 import type { JournalScope } from '../journal';
-import { deleteLogoFile } from './logoFiles';
+import { deleteLogoFiles } from './logoFiles';
 
 export interface ProfileUpdate {
   profile: BusinessProfile;
@@ -18,8 +18,5 @@ export async function saveProfile(
     profile,
     newLogo,
   );
-  // The profile is committed, so a leftover file must not fail the save.
-  await Promise.all(
-    deletedLogoIds.map(logoId => deleteLogoFile(scope, logoId)),
-  ).catch(scope.services.crashReporter.reportError);
+  await deleteLogoFiles(scope, deletedLogoIds);
 }

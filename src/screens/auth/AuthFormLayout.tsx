@@ -3,12 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BackHeader } from '../../components/layout/BackHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { BAR_MAX_FONT_SCALE, spacing } from '../../styles/metrics';
+import { BAR_MAX_FONT_SCALE, minHeight, spacing } from '../../styles/metrics';
 import { Ribbon } from './Ribbon';
 import { Wordmark } from './Wordmark';
 
 /** In a shorter window, the wordmark would push the button out of view. */
 const WORDMARK_MIN_WINDOW_HEIGHT = 660;
+/** Keeps the button below the last field above the keyboard. */
+const KEYBOARD_OFFSET = minHeight.button + 2 * spacing.xl;
 
 interface AuthFormLayoutProps {
   title: string;
@@ -25,6 +27,7 @@ export function AuthFormLayout({
   return (
     <ScrollScreen
       backgroundColor="surface"
+      keyboardOffset={KEYBOARD_OFFSET}
       contentStyle={styles.content}
       header={
         <>

@@ -101,7 +101,7 @@ function FixedText(textProps: AppTextProps): ReactNode {
   return <AppText {...textProps} allowFontScaling={false} />;
 }
 
-const useStyles = createThemedStyles(({ colors, isDark, cardShadow }) => ({
+const useStyles = createThemedStyles(({ colors, isDark, raisedShadow }) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -123,7 +123,7 @@ const useStyles = createThemedStyles(({ colors, isDark, cardShadow }) => ({
     paddingVertical: spacing.md,
     borderRadius: radius.card,
     backgroundColor: isDark ? colors.surfaceMuted : colors.surface,
-    boxShadow: cardShadow,
+    boxShadow: raisedShadow,
   },
   in: { alignSelf: 'flex-start', transform: [{ rotate: '-3deg' }] },
   out: { alignSelf: 'flex-end', transform: [{ rotate: '2deg' }] },
@@ -136,7 +136,7 @@ const useStyles = createThemedStyles(({ colors, isDark, cardShadow }) => ({
     paddingVertical: spacing.lg,
     borderRadius: radius.sheet,
     backgroundColor: isDark ? colors.background : colors.inverseSurface,
-    boxShadow: cardShadow,
+    boxShadow: raisedShadow,
   },
   trendBadge: { position: 'absolute', right: -spacing.lg, bottom: -spacing.sm },
 }));

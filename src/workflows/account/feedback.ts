@@ -1,11 +1,10 @@
-import pTimeout from 'p-timeout';
 import { cleanMultilineText } from '../../domain/userText';
 import type { ResizeOptions } from '../../services/images';
 import type { Services } from '../../services/Services';
+import { pickResizedImage } from '../pickResizedImage';
 
 /** Keeps a screenshot legible, and far below the server's limit of 5 MiB. */
 const RESIZE_OPTIONS: ResizeOptions = { maxSideLength: 1280, format: 'jpeg' };
-const RESIZE_TIMEOUT_MS = 15_000;
 
 /** A JPEG in the cache. */
 export interface FeedbackImage {
@@ -17,14 +16,11 @@ export interface FeedbackImage {
 export async function pickFeedbackImage(
   services: Services,
 ): Promise<FeedbackImage | null> {
-  const pickedImage = await services.imagePicker.pickImage();
-  if (!pickedImage) {
+  const image = await pickResizedImage(services, RESIZE_OPTIONS);
+  if (image === null) {
     return null;
   }
-  const { filePath } = await pTimeout(
-    services.imageResizer.resizeImage(pickedImage, RESIZE_OPTIONS),
-    { milliseconds: RESIZE_TIMEOUT_MS },
-  );
+  const { filePath } = image;
   return { filePath, uri: await services.files.getFileUri(filePath) };
 }
 

@@ -1,0 +1,130 @@
+import type { Database, SqlJsStatic } from 'sql.js';
+import type {
+  DatabaseService,
+  SqlConnection,
+  SqlResult,
+  SqlValue,
+} from '../../src/services/database';
+import type { ByteStore } from './byteStore';
+import type { FakeFiles } from './files';
+import { exportBytes, hasConnectionState, runStatement } from './sqlJs';
+import {
+  createStatementMonitor,
+  type StatementControls,
+} from './statementMonitor';
+import type { SwitchStore } from './switches';
+
+export interface FakeDatabaseService
+  extends DatabaseService, StatementControls {
+  hasDatabase(name: string): Promise<boolean>;
+  /** Runs `sql` on the open database `name`, unlogged and never failed. */
+  executeDirectly(
+    name: string,
+    sql: string,
+    parameters?: readonly SqlValue[],
+  ): Promise<SqlResult>;
+}
+
+export interface DatabaseOptions {
+  sqlJs: SqlJsStatic;
+  /** Receives a database's bytes when it closes. */
+  byteStore: ByteStore;
+  isStatementLogEnabled?: boolean;
+  /** Runs after each statement. `path` is the database's path in `byteStore`. */
+  afterStatement?(database: Database, path: string, sql: string): Promise<void>;
+}
+
+/** SQLite through sql.js, with the restrictions of the phone's library. */
+export function createFakeDatabaseService(
+  switches: SwitchStore,
+  files: FakeFiles,
+  options: DatabaseOptions,
+): FakeDatabaseService {
+  const { sqlJs, byteStore, isStatementLogEnabled = false } = options;
+  const openDatabases = new Map<string, Database>();
+  const { inspectStatement, ...statementControls } = createStatementMonitor(
+    switches,
+    isStatementLogEnabled,
+  );
+
+  function getOpenDatabase(name: string): Database {
+    const database = openDatabases.get(name);
+    if (database === undefined) {
+      throw new Error(`Database ${name} is not open`);
+    }
+    return database;
+  }
+
+  function assertClosed(name: string): void {
+    if (openDatabases.has(name)) {
+      throw new Error(`Database ${name} is already open`);
+    }
+  }
+
+  async function executeDirectly(
+    name: string,
+    sql: string,
+    parameters?: readonly SqlValue[],
+  ): Promise<SqlResult> {
+    const database = getOpenDatabase(name);
+    const result = runStatement(database, sql, parameters);
+    await options.afterStatement?.(database, getPath(name), sql);
+    return result;
+  }
+
+  function createConnection(name: string): SqlConnection {
+    return {
+      async execute(sql, parameters = []) {
+        await inspectStatement({ sql, parameters });
+        return executeDirectly(name, sql, parameters);
+      },
+      async close() {
+        const database = getOpenDatabase(name);
+        await byteStore.writeBytes(getPath(name), database.export());
+        database.close();
+        openDatabases.delete(name);
+      },
+    };
+  }
+
+  return {
+    ...statementControls,
+    executeDirectly,
+    hasDatabase: async name =>
+      openDatabases.has(name) ||
+      (await byteStore.listPaths()).includes(getPath(name)),
+    async openDatabase(name) {
+      await switches.simulateOperation('databaseOpen');
+      const bytes = await byteStore.readBytes(getPath(name));
+      assertClosed(name);
+      // sql.js may write into the array that it is given.
+      openDatabases.set(name, new sqlJs.Database(new Uint8Array(bytes ?? [])));
+      return createConnection(name);
+    },
+    async exportDatabase(name, filePath) {
+      if (await files.hasFile(filePath)) {
+        throw new Error(`File ${filePath} already exists`);
+      }
+      const database = getOpenDatabase(name);
+      if (hasConnectionState(database)) {
+        throw new Error(
+          `Database ${name} has a transaction, an attachment or a temporary table`,
+        );
+      }
+      await files.writeBytes(filePath, exportBytes(database));
+    },
+    async importDatabase(filePath, name) {
+      assertClosed(name);
+      const bytes = await files.readBytes(filePath);
+      await byteStore.writeBytes(getPath(name), bytes);
+    },
+    async deleteDatabase(name) {
+      assertClosed(name);
+      await byteStore.deleteBytes(getPath(name));
+    },
+  };
+}
+
+function getPath(databaseName: string): string {
+  return `/databases/${databaseName}`;
+}

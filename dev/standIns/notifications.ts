@@ -1,0 +1,77 @@
+import { createEmitter } from '../../src/services/emitter';
+import type {
+  LocalNotification,
+  Notifications,
+  NotificationTarget,
+} from '../../src/services/notifications';
+import type { SwitchStore } from './switches';
+
+export interface FakeNotifications extends Notifications {
+  pendingNotifications: readonly LocalNotification[];
+  deliveredNotifications: readonly LocalNotification[];
+  settingsOpenCount: number;
+  /** Delivers the pending notification `id` ahead of its time. */
+  fireNotification(id: string): void;
+  pressNotification(target: NotificationTarget): void;
+}
+
+export function createFakeNotifications(
+  switches: SwitchStore,
+): FakeNotifications {
+  const pressEmitter = createEmitter<NotificationTarget>();
+  let heldTarget: NotificationTarget | null = null;
+
+  const notifications: FakeNotifications = {
+    pendingNotifications: [],
+    deliveredNotifications: [],
+    settingsOpenCount: 0,
+    getPermissionStatus: async () =>
+      switches.getValues().notificationPermission,
+    requestPermission() {
+      const { notificationPermission, notificationAnswer } =
+        switches.getValues();
+      // The system shows its prompt only once.
+      if (notificationPermission === 'undecided') {
+        switches.setValues({ notificationPermission: notificationAnswer });
+      }
+      return notifications.getPermissionStatus();
+    },
+    async openSystemSettings() {
+      notifications.settingsOpenCount += 1;
+    },
+    async replacePendingNotifications(pendingNotifications) {
+      await switches.simulateOperation('notificationScheduling');
+      notifications.pendingNotifications = [...pendingNotifications];
+    },
+    async clearNotifications() {
+      notifications.pendingNotifications = [];
+      notifications.deliveredNotifications = [];
+    },
+    onPress(listener) {
+      const unsubscribe = pressEmitter.subscribe(target => {
+        heldTarget = null;
+        listener(target);
+      });
+      if (heldTarget !== null) {
+        pressEmitter.emit(heldTarget);
+      }
+      return unsubscribe;
+    },
+    fireNotification(id) {
+      const { pendingNotifications, deliveredNotifications } = notifications;
+      const fired = pendingNotifications.find(pending => pending.id === id);
+      if (fired === undefined) {
+        throw new Error(`No pending notification has id ${id}`);
+      }
+      notifications.deliveredNotifications = [...deliveredNotifications, fired];
+      notifications.pendingNotifications = pendingNotifications.filter(
+        pending => pending !== fired,
+      );
+    },
+    pressNotification(target) {
+      heldTarget = target;
+      pressEmitter.emit(target);
+    },
+  };
+  return notifications;
+}

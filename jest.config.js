@@ -1,0 +1,56 @@
+const PLAIN_NODE_TESTS = [
+  '<rootDir>/src/(db|documents|domain|services|store|workflows)/.*\\.test\\.ts$',
+  '<rootDir>/(bench|dev)/.*\\.test\\.ts$',
+];
+
+/** Packages that ship no CommonJS build, so Babel must transform them. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@gorhom',
+  '@react-navigation',
+  '@sentry',
+  '@shopify',
+  'p-timeout',
+  'standard-navigation',
+  'uuid',
+];
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/(android|build|ios|server)/'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+};
+
+module.exports = {
+  // A screen test renders the whole app, after a cold transform on a first run.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testRegex: PLAIN_NODE_TESTS.map(pattern =>
+        pattern.replace('<rootDir>', __dirname),
+      ),
+      setupFilesAfterEnv: ['./dev/testing/setup/setUpTests.ts'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      testRegex: '\\.test\\.tsx?$',
+      testPathIgnorePatterns: ['/node_modules/', ...PLAIN_NODE_TESTS],
+      testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: [
+        '@shopify/flash-list/jestSetup.js',
+        '@shopify/react-native-skia/jestSetup.js',
+        'react-native-gesture-handler/jestSetup.js',
+      ],
+      setupFilesAfterEnv: [
+        './dev/testing/setup/setUpTests.ts',
+        './dev/testing/setup/setUpReactNative.ts',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,5 @@
+import type { Clock } from '../services/device';
+
+export const clock: Clock = {
+  getNow: () => new Date(),
+};

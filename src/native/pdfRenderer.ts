@@ -1,0 +1,35 @@
+import { stat } from '@dr.pogodin/react-native-fs';
+import { Mutex } from 'async-mutex';
+import pTimeout from 'p-timeout';
+import { generatePDF } from 'react-native-html-to-pdf';
+import type { PageSize } from '../domain/region';
+import type { PdfRenderer } from '../services/documents';
+import { LIGHT_THEME } from '../styles/themes';
+
+/** The library has no timeout on iOS. */
+const RENDER_TIMEOUT_MS = 60_000;
+
+/** A concurrent call fails on Android and loses the first promise on iOS. */
+const renderMutex = new Mutex();
+
+export const pdfRenderer: PdfRenderer = {
+  renderPdf: (html, pageSize) =>
+    renderMutex.runExclusive(() =>
+      pTimeout(writePdf(html, pageSize), { milliseconds: RENDER_TIMEOUT_MS }),
+    ),
+};
+
+async function writePdf(html: string, pageSize: PageSize): Promise<string> {
+  const { filePath } = await generatePDF({
+    html,
+    ...pageSize,
+    // By default iOS pads pages, paints them beige and drops CSS backgrounds.
+    padding: 0,
+    bgColor: LIGHT_THEME.colors.surface,
+    shouldPrintBackgrounds: true,
+  });
+  if ((await stat(filePath)).size === 0) {
+    throw new Error('generatePDF wrote an empty file');
+  }
+  return filePath;
+}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useSharedFileCleanup } from '../hooks/device/useSharedFileCleanup';
 import { QueryProvider } from '../hooks/QueryProvider';
 import { useSessionLifecycle } from '../hooks/session/useSessionLifecycle';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
@@ -11,6 +12,7 @@ import { JournalProvider } from './JournalProvider';
 export function RootNavigator(): ReactNode {
   const session = useAppSelector(state => state.session);
   useSessionLifecycle();
+  useSharedFileCleanup();
 
   switch (session.status) {
     case 'restoring':

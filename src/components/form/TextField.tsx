@@ -12,6 +12,8 @@ export interface TextFieldProps
   icon?: IconName;
   /** A control at the end of the box. */
   accessory?: ReactNode;
+  /** For a multiline field that expects a long text. */
+  minHeight?: number;
 }
 
 export function TextField({
@@ -22,6 +24,7 @@ export function TextField({
   style,
   icon,
   accessory,
+  minHeight: minInputHeight = minHeight.field,
   onFocus,
   onBlur,
   ...inputProps
@@ -59,6 +62,7 @@ export function TextField({
         }}
         style={[
           styles.input,
+          { minHeight: minInputHeight },
           icon && styles.inputAfterIcon,
           inputProps.multiline && styles.multilineInput,
         ]}
@@ -73,7 +77,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: minHeight.field,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     fontFamily: textVariants.body.fontFamily,

@@ -23,35 +23,37 @@ type FieldError =
   | 'messageRequired'
   | 'messageTooLong';
 
-export type FieldValidator = (text: string) => FieldError | null;
+export type FieldValidator = (text: string) => FieldError | undefined;
 
-export function validateEmail(text: string): FieldError | null {
+export function validateEmail(text: string): FieldError | undefined {
   const email = text.trim();
   if (email === '') {
     return 'emailRequired';
   }
   const isValid = email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email);
-  return isValid ? null : 'emailMalformed';
+  return isValid ? undefined : 'emailMalformed';
 }
 
-export function validateCurrentPassword(password: string): FieldError | null {
+export function validateCurrentPassword(
+  password: string,
+): FieldError | undefined {
   if (password === '') {
     return 'passwordRequired';
   }
   const isTooLong = countCharacters(password) > MAX_PASSWORD_LENGTH;
-  return isTooLong ? 'passwordTooLong' : null;
+  return isTooLong ? 'passwordTooLong' : undefined;
 }
 
-export function validateNewPassword(password: string): FieldError | null {
+export function validateNewPassword(password: string): FieldError | undefined {
   return countCharacters(password) < MIN_PASSWORD_LENGTH
     ? 'passwordTooShort'
     : validateCurrentPassword(password);
 }
 
-export function validateFeedbackMessage(text: string): FieldError | null {
+export function validateFeedbackMessage(text: string): FieldError | undefined {
   const characterCount = countCharacters(cleanMultilineText(text));
   if (characterCount === 0) {
     return 'messageRequired';
   }
-  return characterCount > MAX_FEEDBACK_LENGTH ? 'messageTooLong' : null;
+  return characterCount > MAX_FEEDBACK_LENGTH ? 'messageTooLong' : undefined;
 }

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+import { fillFields, pressButton } from '../../../dev/testing/accountSteps';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+async function submitEmail(app, email) {
+  app.navigate('Account');
+  await pressButton('Change e-mail');
+  fillFields({ 'New e-mail': email, Password: app.user.password });
+  await pressButton('Save e-mail');
+}
+
+test('returns to Account, which shows the new address', async () => {
+  await submitEmail(await renderApp(), 'New@Example.com');
+
+  expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
+});
+
+test('the new address survives an offline relaunch', async () => {
+  const app = await renderApp();
+  await submitEmail(app, 'new@example.com');
+  await screen.findByText('E-mail changed');
+
+  app.setSwitches({ isOnline: false });
+  await app.relaunch();
+  app.navigate('Account');
+
+  expect(screen.getByText('new@example.com')).toBeOnTheScreen();
+});
+
+test("refuses another account's address", async () => {
+  const app = await renderApp();
+  app.accountsServer.createUser({ email: 'taken@example.com', password: 'x' });
+
+  await submitEmail(app, 'taken@example.com');
+
+  expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
+});
+
+test('a response after leaving the screen closes no other screen', async () => {
+  const app = await renderApp();
+  const endDelay = app.accountsServer.delayResponses();
+  await submitEmail(app, 'new@example.com');
+  await pressButton('Back');
+
+  endDelay();
+  await screen.findByText('E-mail changed');
+
+  expect(screen.getByRole('heading', { name: 'Account' })).toBeOnTheScreen();
+});

@@ -6,6 +6,7 @@ import type { DateRange } from '../../domain/localDate';
 import type { TitleGroup } from '../../domain/totals';
 import { IS_NOT_DELETED, isDateInRange } from '../entries/expressions';
 import type { JournalDatabase } from '../schema';
+import { chooseGroupingIndex } from './groupingIndex';
 
 /** SQLite reads a negative LIMIT as no limit. */
 const NO_LIMIT = -1;
@@ -25,6 +26,7 @@ export async function listTitleGroups(
   database: JournalDatabase,
   { type, range, limit = NO_LIMIT }: TitleGroupQuery,
 ): Promise<TitleGroup[]> {
+  const index = await chooseGroupingIndex(database, range);
   const { rows } = await sql<TitleGroupRow>`
     select
       title_key as titleKey,
@@ -33,7 +35,7 @@ export async function listTitleGroups(
       entry_count as entryCount
     from (
       select title_key, sum(amount_minor) as total_minor, count(*) as entry_count
-      from entry
+      from entry indexed by ${index}
       where ${IS_NOT_DELETED} and ${isDateInRange(range)} and type = ${type}
       group by title_key
       order by total_minor desc, title_key
@@ -56,6 +58,7 @@ export async function findRisingCost(
   { currentRange, previousRange }: ComparedRanges,
 ): Promise<RisingCost | null> {
   const combinedRange = { start: previousRange.start, end: currentRange.end };
+  const index = await chooseGroupingIndex(database, combinedRange);
   const { rows } = await sql<Record<keyof RisingCost, string>>`
     select
       ${selectLatestSpelling('out', currentRange)} as title,
@@ -66,7 +69,7 @@ export async function findRisingCost(
         title_key,
         sum(amount_minor) filter (where ${isDateInRange(currentRange)}) as current_minor,
         sum(amount_minor) filter (where ${isDateInRange(previousRange)}) as previous_minor
-      from entry
+      from entry indexed by ${index}
       where ${IS_NOT_DELETED} and ${isDateInRange(combinedRange)} and type = 'out'
       group by title_key
       having current_minor > previous_minor

@@ -9,6 +9,7 @@ import {
 } from '../localDate';
 import { type Calendar, getPeriodRange, type Period } from '../periods';
 import { calculateProfit, type Totals } from '../totals';
+import { getAbsoluteAmount } from './ratios';
 
 export interface ComparedRanges {
   currentRange: DateRange;
@@ -16,14 +17,16 @@ export interface ComparedRanges {
 }
 
 export interface Comparison extends ComparedRanges {
+  periodKind: Period['kind'];
   currentTotals: Totals;
   previousTotals: Totals;
 }
 
-export type ProfitTrend = 'same' | 'more' | 'less' | 'better' | 'worse';
+/** `more` and `less` compare two profits. The last three involve a loss. */
+export type ProfitTrend =
+  'same' | 'more' | 'less' | 'recovered' | 'smallerLoss' | 'worse';
 
 interface ProfitChange {
-  /** `better` or `worse` if a side is a loss, where "more" would be ambiguous. */
   trend: ProfitTrend;
   /** Never negative. */
   differenceMinor: bigint;
@@ -68,14 +71,27 @@ export function calculateProfitChange({
 }: Pick<Comparison, 'currentTotals' | 'previousTotals'>): ProfitChange {
   const currentMinor = calculateProfit(currentTotals);
   const previousMinor = calculateProfit(previousTotals);
-  const changeMinor = currentMinor - previousMinor;
-  const hasLoss = currentMinor < 0n || previousMinor < 0n;
-  if (changeMinor === 0n) {
-    return { trend: 'same', differenceMinor: 0n };
+  return {
+    trend: getProfitTrend(currentMinor, previousMinor),
+    differenceMinor: getAbsoluteAmount(currentMinor - previousMinor),
+  };
+}
+
+function getProfitTrend(
+  currentMinor: bigint,
+  previousMinor: bigint,
+): ProfitTrend {
+  if (currentMinor === previousMinor) {
+    return 'same';
   }
-  return changeMinor > 0n
-    ? { trend: hasLoss ? 'better' : 'more', differenceMinor: changeMinor }
-    : { trend: hasLoss ? 'worse' : 'less', differenceMinor: -changeMinor };
+  const hasImproved = currentMinor > previousMinor;
+  if (currentMinor < 0n) {
+    return hasImproved ? 'smallerLoss' : 'worse';
+  }
+  if (previousMinor < 0n) {
+    return 'recovered';
+  }
+  return hasImproved ? 'more' : 'less';
 }
 
 /** A day that the earlier month lacks becomes that month's last day. */

@@ -26,6 +26,10 @@ export function formatShare(part: bigint, whole: bigint): string {
   return percent === 100n && part < whole ? '>99%' : `${percent}%`;
 }
 
+export function getAbsoluteAmount(amount: bigint): bigint {
+  return amount < 0n ? -amount : amount;
+}
+
 /** Returns 0 if `amounts` has no positive value. */
 export function findMaxAmount(amounts: readonly bigint[]): bigint {
   return amounts.reduce((max, amount) => (amount > max ? amount : max), 0n);

@@ -11,7 +11,8 @@ export const home = {
     same: 'The same as {{baseline}}',
     more: '{{amount}} more than {{baseline}}',
     less: '{{amount}} less than {{baseline}}',
-    better: '{{amount}} better than {{baseline}}',
+    recovered: '{{amount}} better than {{baseline}}',
+    smallerLoss: '{{amount}} smaller than {{baseline}}',
     worse: '{{amount}} worse than {{baseline}}',
   },
   baselines: {

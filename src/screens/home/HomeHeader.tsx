@@ -34,7 +34,7 @@ export function HomeHeader({ overview }: { overview: Overview }): ReactNode {
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
       <StaleTheme isStale={isStale}>
-        <GradientFill variant="header" />
+        <GradientFill variant={isLoss && !isStale ? 'loss' : 'header'} />
       </StaleTheme>
       <Greeting />
       <View>

@@ -12,7 +12,6 @@ import type {
   CurrentOverview,
   StaleOverview,
 } from '../../domain/figures/overview';
-import type { Period } from '../../domain/periods';
 import { useLocale } from '../../hooks/locale/useLocale';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { spacing } from '../../styles/metrics';
@@ -22,7 +21,8 @@ import { useLastUpdatedText } from './useLastUpdatedText';
 const TREND_ICONS: Record<ProfitTrend, IconName> = {
   same: 'equals',
   more: 'arrow-trend-up',
-  better: 'arrow-trend-up',
+  recovered: 'arrow-trend-up',
+  smallerLoss: 'arrow-trend-up',
   less: 'arrow-trend-down',
   worse: 'arrow-trend-down',
 };
@@ -40,9 +40,9 @@ export function ProfitCaption({ overview }: ProfitCaptionProps): ReactNode {
   if (overview.status === 'stale') {
     return <AppText variant="label">{lastUpdatedText}</AppText>;
   }
-  const { figures, period, range, isJournalEmpty } = overview;
+  const { figures, range, isJournalEmpty } = overview;
   if (figures.comparison) {
-    return <ProfitChange period={period} comparison={figures.comparison} />;
+    return <ProfitChange comparison={figures.comparison} />;
   }
   return (
     <AppText variant="label">
@@ -51,15 +51,10 @@ export function ProfitCaption({ overview }: ProfitCaptionProps): ReactNode {
   );
 }
 
-interface ProfitChangeProps {
-  period: Period;
-  comparison: Comparison;
-}
-
-function ProfitChange({ period, comparison }: ProfitChangeProps): ReactNode {
+function ProfitChange({ comparison }: { comparison: Comparison }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useMoney();
-  const baseline = useBaselineText(period, comparison);
+  const baseline = useBaselineText('home', comparison);
   const { trend, differenceMinor } = calculateProfitChange(comparison);
   return (
     <View style={styles.change}>

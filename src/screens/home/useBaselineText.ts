@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import type { ComparedRanges } from '../../domain/figures/comparison';
+import type { Comparison } from '../../domain/figures/comparison';
 import { countDays } from '../../domain/localDate';
-import type { Period } from '../../domain/periods';
 import { useLocale } from '../../hooks/locale/useLocale';
 
-/** Names what `period` is compared with, such as "this time last month". */
+/** Names the previous range in the words of `area`: "this time last month". */
 export function useBaselineText(
-  period: Period,
-  { previousRange }: ComparedRanges,
+  area: 'home' | 'insights',
+  { periodKind, previousRange }: Comparison,
 ): string {
   const { t } = useTranslation();
   const { formatCount } = useLocale();
   const count = countDays(previousRange);
-  return t(`home.baselines.${period.kind}`, {
+  return t(`${area}.baselines.${periodKind}`, {
     count,
     dayCount: formatCount(count),
   });

@@ -9,7 +9,6 @@ import {
 import { listTitleGroups } from '../../db/totals/titleGroups';
 import { runInTransaction } from '../../db/transaction';
 import {
-  type ComparedRanges,
   type Comparison,
   getComparedRanges,
 } from '../../domain/figures/comparison';
@@ -25,7 +24,7 @@ import type {
   StaleOverview,
 } from '../../domain/figures/overview';
 import { isInRange } from '../../domain/localDate';
-import type { Calendar } from '../../domain/periods';
+import type { Calendar, Period } from '../../domain/periods';
 import { type DailyTotals, sumTotals } from '../../domain/totals';
 import type { JournalScope } from '../journal';
 
@@ -62,14 +61,18 @@ function computeFigures(
   { period, range }: DisplayedPeriod,
   calendar: Calendar,
 ): Promise<Figures> {
-  const comparedRanges = getComparedRanges(period, calendar);
   const groupQuery = { range, limit: TOP_GROUP_COUNT };
   return runInTransaction(database, async transaction => {
     const dailyTotals = await listDailyTotals(transaction, range);
     return {
       ...sumTotals(dailyTotals),
       dailyTotals,
-      comparison: await compareTotals(transaction, dailyTotals, comparedRanges),
+      comparison: await compareTotals(
+        transaction,
+        dailyTotals,
+        period,
+        calendar,
+      ),
       topGroups: {
         in: await listTitleGroups(transaction, { ...groupQuery, type: 'in' }),
         out: await listTitleGroups(transaction, { ...groupQuery, type: 'out' }),
@@ -82,8 +85,10 @@ function computeFigures(
 async function compareTotals(
   database: JournalDatabase,
   dailyTotals: readonly DailyTotals[],
-  ranges: ComparedRanges,
+  period: Period,
+  calendar: Calendar,
 ): Promise<Comparison | null> {
+  const ranges = getComparedRanges(period, calendar);
   const currentTotals = sumTotals(
     dailyTotals.filter(day => isInRange(day.date, ranges.currentRange)),
   );
@@ -91,7 +96,7 @@ async function compareTotals(
     await listDailyTotals(database, ranges.previousRange),
   );
   return currentTotals.entryCount > 0 && previousTotals.entryCount > 0
-    ? { ...ranges, currentTotals, previousTotals }
+    ? { ...ranges, periodKind: period.kind, currentTotals, previousTotals }
     : null;
 }
 

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ProportionBar } from '../../components/ProportionBar';
+import {
+  calculateFraction,
+  findMaxAmount,
+  getAbsoluteAmount,
+} from '../../domain/figures/ratios';
+import { useMoney } from '../../hooks/locale/useMoney';
+import { spacing } from '../../styles/metrics';
+import type { ColorName } from '../../styles/themes';
+import { SplitRow } from '../home/SplitRow';
+
+export interface ComparisonBar {
+  label: string;
+  amountMinor: bigint;
+  color: ColorName;
+}
+
+interface ComparisonBarsProps {
+  bars: readonly ComparisonBar[];
+  isOnInverseSurface?: boolean;
+}
+
+/** Labelled amounts on one scale. A negative amount is drawn by its size. */
+export function ComparisonBars({
+  bars,
+  isOnInverseSurface = false,
+}: ComparisonBarsProps): ReactNode {
+  const { formatMoney } = useMoney();
+  const maxMinor = findMaxAmount(
+    bars.map(bar => getAbsoluteAmount(bar.amountMinor)),
+  );
+  return (
+    <View style={styles.bars}>
+      {bars.map(({ label, amountMinor, color }) => (
+        <View key={label} style={styles.bar}>
+          <SplitRow>
+            <AppText
+              variant="label"
+              color={
+                isOnInverseSurface ? 'onInverseSecondary' : 'textSecondary'
+              }
+              style={styles.text}>
+              {label}
+            </AppText>
+            <AppText
+              variant="label"
+              color={isOnInverseSurface ? 'onInverse' : 'textPrimary'}
+              style={styles.text}>
+              {formatMoney(amountMinor)}
+            </AppText>
+          </SplitRow>
+          <ProportionBar
+            fraction={Math.abs(calculateFraction(amountMinor, maxMinor))}
+            color={color}
+            trackColor={isOnInverseSurface ? 'inverseTrack' : 'surfaceMuted'}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: { gap: spacing.md },
+  bar: { gap: spacing.xs },
+  text: { flexShrink: 1 },
+});

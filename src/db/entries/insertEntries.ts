@@ -7,11 +7,15 @@ import { toEntryColumns } from './entryRow';
 
 const BATCH_SIZE = 1000;
 
-/** Inserts many entries in one transaction. An entry without an id gets one. */
+/**
+ * Inserts many entries in one transaction. An entry without an id gets one.
+ * Awaits `onProgress` after each batch, with the fraction that is inserted.
+ */
 export function insertEntries(
   database: JournalDatabase,
   entries: readonly (EntryFields & { id?: string })[],
   now: Date,
+  onProgress?: (fraction: number) => Promise<void>,
 ): Promise<void> {
   const timestamp = now.toISOString();
   return runInTransaction(database, async transaction => {
@@ -32,6 +36,7 @@ export function insertEntries(
           value ->> 'note', value ->> 'search_text', ${timestamp}, ${timestamp}
         from json_each(${JSON.stringify(rows)})
       `.execute(transaction);
+      await onProgress?.((offset + rows.length) / entries.length);
     }
   });
 }

@@ -1,0 +1,98 @@
+import type { Entry, EntryFields } from '../entry';
+import type { DateRange } from '../localDate';
+import { createTitleKey } from '../searchText';
+import { sumTotals, type Totals } from '../totals';
+import type { CsvEntry } from './rowEntries';
+import { type Task, visitInSteps } from './task';
+
+export interface EntrySelection {
+  entries: CsvEntry[];
+  totals: Totals;
+}
+
+/** What an import adds under each answer to the question on matches. */
+export interface ImportPlan {
+  withoutMatches: EntrySelection;
+  withMatches: EntrySelection;
+  /** Entries without an id that equal an entry of the journal. */
+  matchCount: number;
+  /** Entries whose id the journal has. They are never imported. */
+  knownIdCount: number;
+}
+
+/** The number of journal entries of each date, type, amount and title key. */
+export type MatchCounts = Map<string, number>;
+
+export function addMatchCounts(
+  matchCounts: MatchCounts,
+  journalEntries: readonly Entry[],
+): void {
+  for (const entry of journalEntries) {
+    const key = createMatchKey(entry);
+    matchCounts.set(key, (matchCounts.get(key) ?? 0) + 1);
+  }
+}
+
+/**
+ * Each journal entry matches at most one of `entries`, since identical rows
+ * are separate sales. Decrements `matchCounts` for each match.
+ */
+export function* planImport(
+  entries: readonly CsvEntry[],
+  knownIds: ReadonlySet<string>,
+  matchCounts: MatchCounts,
+): Task<ImportPlan> {
+  const withoutMatches: EntrySelection = { entries: [], totals: sumTotals([]) };
+  const withMatches: EntrySelection = { entries: [], totals: sumTotals([]) };
+
+  yield* visitInSteps(entries, entry => {
+    if (entry.id !== undefined && knownIds.has(entry.id)) {
+      return;
+    }
+    addEntry(withMatches, entry);
+    if (entry.id !== undefined || !takeMatch(matchCounts, entry)) {
+      addEntry(withoutMatches, entry);
+    }
+  });
+
+  return {
+    withoutMatches,
+    withMatches,
+    matchCount: withMatches.entries.length - withoutMatches.entries.length,
+    knownIdCount: entries.length - withMatches.entries.length,
+  };
+}
+
+/** Returns null if `entries` is empty. */
+export function getDateSpan(entries: readonly CsvEntry[]): DateRange | null {
+  const firstDate = entries[0]?.date;
+  if (firstDate === undefined) {
+    return null;
+  }
+  const span = { start: firstDate, end: firstDate };
+  for (const { date } of entries) {
+    span.start = date < span.start ? date : span.start;
+    span.end = date > span.end ? date : span.end;
+  }
+  return span;
+}
+
+function takeMatch(matchCounts: MatchCounts, entry: CsvEntry): boolean {
+  const key = createMatchKey(entry);
+  const count = matchCounts.get(key) ?? 0;
+  if (count > 0) {
+    matchCounts.set(key, count - 1);
+  }
+  return count > 0;
+}
+
+function addEntry({ entries, totals }: EntrySelection, entry: CsvEntry): void {
+  entries.push(entry);
+  totals[`${entry.type}Minor`] += BigInt(entry.amountMinor);
+  totals.entryCount += 1;
+}
+
+function createMatchKey(entry: EntryFields): string {
+  const { date, type, amountMinor, title } = entry;
+  return `${date} ${type} ${amountMinor} ${createTitleKey(title)}`;
+}

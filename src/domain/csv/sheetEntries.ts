@@ -1,0 +1,139 @@
+import { type ColumnMapping, findMissingRole } from './columnMapping';
+import { resolveDirections } from './directions';
+import { createExcerpt } from './excerpt';
+import { resolveFormats } from './formatEvidence';
+import type { CsvAnswers, CsvQuestion } from './questions';
+import type { CsvRecord } from './records';
+import {
+  type CsvEntry,
+  parseRowEntries,
+  type RowContext,
+  type RowErrorReason,
+} from './rowEntries';
+import type { Sheet, SheetError } from './sheet';
+import { type SheetSurvey, surveySheet } from './sheetSurvey';
+import { scaleProgress, type Task, visitInSteps } from './task';
+
+export interface CsvOptions extends CsvAnswers {
+  fractionDigitCount: number;
+  /** Replaces the mapping that the column names suggest. */
+  columnMapping?: ColumnMapping;
+}
+
+export type CsvError = SheetError | CsvQuestion | { code: 'ambiguousColumns' };
+
+type SkipReason = 'heading' | 'total' | 'excluded';
+
+/** A record that yields no entry. */
+export interface OmittedRow<Reason = RowErrorReason | SkipReason> {
+  lineNumber: number;
+  reason: Reason;
+  /** The start of the record's cells. */
+  text: string;
+}
+
+/** Each record but the header is in `entries`, `rowErrors` or `skippedRows`. */
+export interface SheetEntries {
+  entries: CsvEntry[];
+  rowErrors: OmittedRow<RowErrorReason>[];
+  skippedRows: OmittedRow<SkipReason>[];
+  columnMapping: ColumnMapping;
+  /** Every ambiguity of the sheet, with its answer. */
+  questions: CsvQuestion[];
+  /** The distinct currency labels of the amounts in `entries`. */
+  currencyLabels: string[];
+}
+
+const MAX_EXCERPT_LENGTH = 120;
+
+export function* readSheetEntries(
+  sheet: Sheet,
+  options: CsvOptions,
+): Task<SheetEntries | { error: CsvError }> {
+  const { fractionDigitCount } = options;
+  const columnMapping = options.columnMapping ?? sheet.suggestion.columnMapping;
+  const isUnconfirmed = !options.columnMapping && sheet.suggestion.isAmbiguous;
+  if (isUnconfirmed || findMissingRole(columnMapping)) {
+    return { error: { code: 'ambiguousColumns' } };
+  }
+
+  const surveyTask = surveySheet(sheet, columnMapping, fractionDigitCount);
+  const survey = yield* scaleProgress(surveyTask, 0, 0.5);
+  if (survey.secondHeader) {
+    const { lineNumber } = survey.secondHeader;
+    return { error: { code: 'secondTable', lineNumber } };
+  }
+
+  const formats = resolveFormats(survey.formatEvidence, options);
+  const directions = resolveDirections(survey.directionEvidence, options);
+  const questions = [...formats.questions, ...directions.questions];
+  const openQuestion = questions.find(({ answer }) => answer === undefined);
+  if (openQuestion) {
+    return { error: openQuestion };
+  }
+
+  // Without an open question, this default changes the value of no amount.
+  const { dateOrder, decimalSeparator = '.' } = formats;
+  const collectionTask = collectEntries(survey, {
+    columns: sheet.columns,
+    columnMapping,
+    dateOrder,
+    amountFormat: { decimalSeparator, fractionDigitCount },
+    directions,
+  });
+  const collection = yield* scaleProgress(collectionTask, 0.5, 1);
+  return { ...collection, columnMapping, questions };
+}
+
+function* collectEntries(
+  { rows, headings, totals }: SheetSurvey,
+  context: RowContext,
+): Task<Omit<SheetEntries, 'columnMapping' | 'questions'>> {
+  const entries: CsvEntry[] = [];
+  const rowErrors: OmittedRow<RowErrorReason>[] = [];
+  const skippedRows: OmittedRow<SkipReason>[] = [
+    ...headings.map(record => describeRow(record, 'heading')),
+    ...totals.map(record => describeRow(record, 'total')),
+  ];
+  const ids = new Set<string>();
+  const currencyLabels = new Set<string>();
+
+  yield* visitInSteps(rows, row => {
+    const result = parseRowEntries(row, context);
+    if ('reason' in result) {
+      rowErrors.push(describeRow(row.record, result.reason));
+      return;
+    }
+    const [firstEntry] = result.entries;
+    if (firstEntry === undefined) {
+      skippedRows.push(describeRow(row.record, 'excluded'));
+      return;
+    }
+    if (firstEntry.id !== undefined) {
+      if (ids.has(firstEntry.id)) {
+        rowErrors.push(describeRow(row.record, 'duplicateId'));
+        return;
+      }
+      ids.add(firstEntry.id);
+    }
+    entries.push(...result.entries);
+    row.amounts.forEach(amount => currencyLabels.add(amount.currencyLabel));
+  });
+
+  return {
+    entries,
+    rowErrors,
+    skippedRows: skippedRows.sort(
+      (left, right) => left.lineNumber - right.lineNumber,
+    ),
+    currencyLabels: [...currencyLabels].filter(label => label !== ''),
+  };
+}
+
+function describeRow<Reason extends string>(
+  { lineNumber, cells }: CsvRecord,
+  reason: Reason,
+): OmittedRow<Reason> {
+  const text = cells.filter(Boolean).join(' · ');
+  return { lineNumber, reason, text: createExcerpt(text, MAX_EXCERPT_LENGTH) };
+}

@@ -1,0 +1,47 @@
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import { getJournalDateSpan, getRangeTotals } from '../../db/csv/csvExport';
+import type { DateRange } from '../../domain/localDate';
+import type { Totals } from '../../domain/totals';
+import { exportCsv } from '../../workflows/csv/exportCsv';
+import { useJournalScope } from '../journal/JournalContext';
+import { useJournalQuery } from '../journal/useJournalQuery';
+import { useMoney } from '../locale/useMoney';
+import { useProgress } from './useProgress';
+
+interface CsvExport {
+  isExporting: boolean;
+  hasFailed: boolean;
+  percent: number;
+  /** Never rejects: a failure sets `hasFailed`. */
+  exportRange(range: DateRange): Promise<void>;
+}
+
+export function useJournalDateSpan(): UseQueryResult<DateRange | null> {
+  return useJournalQuery(['csv', 'dateSpan'], ({ database }) =>
+    getJournalDateSpan(database),
+  );
+}
+
+export function useRangeTotals(range: DateRange): UseQueryResult<Totals> {
+  return useJournalQuery(['csv', 'totals', range], ({ database }) =>
+    getRangeTotals(database, range),
+  );
+}
+
+export function useCsvExport(): CsvExport {
+  const scope = useJournalScope();
+  const { amountFormat } = useMoney();
+  const [percent, onProgress] = useProgress();
+  const { isPending, isError, mutateAsync } = useMutation({
+    mutationFn: (range: DateRange) =>
+      exportCsv(scope, range, amountFormat, onProgress),
+    onMutate: () => onProgress(0),
+    onError: error => scope.services.crashReporter.reportError(error),
+  });
+  return {
+    isExporting: isPending,
+    hasFailed: isError,
+    percent,
+    exportRange: range => mutateAsync(range).catch(() => undefined),
+  };
+}

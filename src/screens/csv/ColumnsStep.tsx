@@ -1,0 +1,127 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { LinkRow } from '../../components/list/LinkRow';
+import { RowGroup } from '../../components/list/RowGroup';
+import { OptionSheet } from '../../components/overlay/OptionSheet';
+import {
+  assignColumn,
+  type EditableRole,
+  findMissingRole,
+} from '../../domain/csv/columnMapping';
+import type { Sheet } from '../../domain/csv/sheet';
+import type { ImportDraft } from '../../workflows/csv/importSteps';
+import { StepHeading } from './StepHeading';
+import { type StepProps, StepScreen } from './StepScreen';
+import { useColumnNames } from './useColumnNames';
+
+const ROLE_GROUPS = [
+  { name: 'entry', roles: ['date', 'title', 'note'] },
+  { name: 'single', roles: ['amount', 'type'] },
+  { name: 'separate', roles: ['moneyIn', 'moneyOut'] },
+] as const;
+
+const NO_COLUMN = -1;
+
+interface ColumnsStepProps extends StepProps {
+  draft: ImportDraft;
+}
+
+export function ColumnsStep({ csvImport, draft }: ColumnsStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { sheet, options } = draft;
+  const [columnMapping, setColumnMapping] = useState(
+    options.columnMapping ?? sheet.suggestion.columnMapping,
+  );
+  const missingRole = findMissingRole(columnMapping);
+
+  const actions = (
+    <>
+      {missingRole && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t(`csv.columns.missing.${missingRole}`)}
+        </AppText>
+      )}
+      <Button
+        label={t('csv.continue')}
+        isDisabled={missingRole !== undefined}
+        onPress={() => csvImport.submitOptions(draft, { columnMapping })}
+      />
+    </>
+  );
+
+  return (
+    <StepScreen csvImport={csvImport} actions={actions}>
+      <StepHeading
+        title={t('csv.columns.title')}
+        message={t('csv.columns.message')}
+      />
+      {ROLE_GROUPS.map(({ name, roles }) => (
+        <RowGroup key={name} title={t(`csv.columns.groups.${name}`)}>
+          {roles.map(role => (
+            <ColumnPicker
+              key={role}
+              sheet={sheet}
+              columnRole={role}
+              columnIndex={columnMapping[role]}
+              onChange={columnIndex =>
+                setColumnMapping(assignColumn(columnMapping, role, columnIndex))
+              }
+            />
+          ))}
+        </RowGroup>
+      ))}
+    </StepScreen>
+  );
+}
+
+interface ColumnPickerProps {
+  sheet: Sheet;
+  columnRole: EditableRole;
+  columnIndex: number | undefined;
+  onChange(columnIndex: number | undefined): void;
+}
+
+function ColumnPicker({
+  sheet,
+  columnRole,
+  columnIndex = NO_COLUMN,
+  onChange,
+}: ColumnPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const columnNames = useColumnNames(sheet);
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t(`csv.columns.roles.${columnRole}`);
+  const columnOptions = columnNames.map((name, index) => ({
+    value: index,
+    title: name,
+    subtitle: sheet.columns[index]?.sampleValue,
+  }));
+
+  return (
+    <>
+      <LinkRow
+        title={title}
+        subtitle={sheet.columns[columnIndex]?.sampleValue}
+        value={columnNames[columnIndex] ?? t('csv.columns.none')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={title}
+          options={[
+            ...columnOptions,
+            { value: NO_COLUMN, title: t('csv.columns.none') },
+          ]}
+          selectedValue={columnIndex}
+          onSelect={selectedIndex => {
+            onChange(selectedIndex === NO_COLUMN ? undefined : selectedIndex);
+            setIsOpen(false);
+          }}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { LinkRow } from '../../components/list/LinkRow';
+import { Row } from '../../components/list/Row';
+import { RowGroup } from '../../components/list/RowGroup';
+import { LoadError } from '../../components/LoadError';
+import { toLocalDate } from '../../domain/localDate';
+import { useLastImport } from '../../hooks/csv/useLastImport';
+import { useRelativeDateFormat } from '../../hooks/locale/useRelativeDateFormat';
+import { useTheme } from '../../styles/ThemeContext';
+import { useConfirmedUndo } from './useConfirmedUndo';
+import { useCountOptions } from './useCountOptions';
+
+export function LastImportGroup(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const getCountOptions = useCountOptions();
+  const formatRelativeDate = useRelativeDateFormat('monthDay');
+  const { data: lastImport, isError, refetch } = useLastImport();
+  const { isUndoing, undoImport } = useConfirmedUndo();
+
+  if (isError) {
+    return (
+      <LoadError title={t('csv.undo.loadFailed')} onRetry={() => refetch()} />
+    );
+  }
+  if (!lastImport) {
+    return null;
+  }
+  const entryCount = lastImport.removableCount + lastImport.changedCount;
+  const summary = [
+    t('csv.entryCount', getCountOptions(entryCount)),
+    formatRelativeDate(toLocalDate(lastImport.importedAt)),
+  ].join(' · ');
+
+  return (
+    <RowGroup
+      title={t('csv.undo.lastImport')}
+      footnote={t('csv.undo.footnote')}>
+      <Row icon="file-csv" title={lastImport.fileName} subtitle={summary} />
+      <LinkRow
+        isDestructive
+        icon="rotate-left"
+        title={t('csv.undo.action')}
+        onPress={() => undoImport(lastImport)}>
+        {isUndoing && (
+          <ActivityIndicator
+            aria-label={t('shared.loading')}
+            color={colors.textSecondary}
+          />
+        )}
+      </LinkRow>
+    </RowGroup>
+  );
+}

@@ -76,6 +76,7 @@ function FeedbackFields({
       }>
       <FormTextField
         multiline
+        minHeight={140}
         name="message"
         label={t('account.feedback.messageLabel')}
         placeholder={t('account.feedback.messagePlaceholder')}

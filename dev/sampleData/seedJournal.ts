@@ -9,6 +9,7 @@ import type { Entry } from '../../src/domain/entry';
 import { toLocalDate } from '../../src/domain/localDate';
 import type { StandIns } from '../standIns/standIns';
 import { buildEntry, buildProfile } from './factories';
+import { type ReceiptSeed, seedReceipt } from './seedReceipt';
 
 /** The titles of this many of the last entries become recent titles. */
 const RECENT_ENTRY_COUNT = 50;
@@ -19,13 +20,15 @@ export interface JournalSeed {
   logo?: Logo;
   /** Overrides of a sale dated today, in the order of logging. */
   entries?: readonly Partial<Entry>[];
+  /** Each one logs its own sale, after `entries`. */
+  receipts?: readonly ReceiptSeed[];
   isPro?: boolean;
 }
 
 export async function seedJournal(
   database: JournalDatabase,
   { billing, clock }: StandIns,
-  { profile = {}, logo, entries = [], isPro = false }: JournalSeed,
+  { profile = {}, logo, entries = [], receipts = [], isPro }: JournalSeed,
 ): Promise<void> {
   const now = clock.getNow();
   const date = toLocalDate(now);
@@ -46,6 +49,9 @@ export async function seedJournal(
     if (isPro) {
       const entitlement = await billing.startSubscription('yearly');
       await saveEntitlement(transaction, entitlement, now);
+    }
+    for (const receipt of receipts) {
+      await seedReceipt(transaction, { date, ...receipt });
     }
   });
 }

@@ -5,6 +5,7 @@ import type {
   SqlResult,
   SqlValue,
 } from '../../src/services/database';
+import { type Autosave, createAutosave } from './autosave';
 import type { ByteStore } from './byteStore';
 import type { FakeFiles } from './files';
 import { exportBytes, hasConnectionState, runStatement } from './sqlJs';
@@ -30,8 +31,13 @@ export interface DatabaseOptions {
   /** Receives a database's bytes when it closes. */
   byteStore: ByteStore;
   isStatementLogEnabled?: boolean;
-  /** Runs after each statement. `path` is the database's path in `byteStore`. */
-  afterStatement?(database: Database, path: string, sql: string): Promise<void>;
+  /** Also writes to `byteStore` after each commit. */
+  isAutosaveEnabled?: boolean;
+}
+
+interface OpenDatabase {
+  database: Database;
+  autosave: Autosave | null;
 }
 
 /** SQLite through sql.js, with the restrictions of the phone's library. */
@@ -41,18 +47,18 @@ export function createFakeDatabaseService(
   options: DatabaseOptions,
 ): FakeDatabaseService {
   const { sqlJs, byteStore, isStatementLogEnabled = false } = options;
-  const openDatabases = new Map<string, Database>();
+  const openDatabases = new Map<string, OpenDatabase>();
   const { inspectStatement, ...statementControls } = createStatementMonitor(
     switches,
     isStatementLogEnabled,
   );
 
-  function getOpenDatabase(name: string): Database {
-    const database = openDatabases.get(name);
-    if (database === undefined) {
+  function getOpenDatabase(name: string): OpenDatabase {
+    const openDatabase = openDatabases.get(name);
+    if (openDatabase === undefined) {
       throw new Error(`Database ${name} is not open`);
     }
-    return database;
+    return openDatabase;
   }
 
   function assertClosed(name: string): void {
@@ -66,21 +72,32 @@ export function createFakeDatabaseService(
     sql: string,
     parameters?: readonly SqlValue[],
   ): Promise<SqlResult> {
-    const database = getOpenDatabase(name);
+    const { database, autosave } = getOpenDatabase(name);
     const result = runStatement(database, sql, parameters);
-    await options.afterStatement?.(database, getPath(name), sql);
+    await autosave?.handleStatement(sql);
     return result;
   }
 
-  function createConnection(name: string): SqlConnection {
+  function createConnection(name: string, database: Database): SqlConnection {
+    function saveBytes(bytes: Uint8Array): Promise<void> {
+      return byteStore.writeBytes(getPath(name), bytes);
+    }
+
+    const autosave = options.isAutosaveEnabled
+      ? createAutosave(database, saveBytes)
+      : null;
+    openDatabases.set(name, { database, autosave });
     return {
       async execute(sql, parameters = []) {
         await inspectStatement({ sql, parameters });
+        if (openDatabases.get(name)?.database !== database) {
+          throw new Error(`This connection to database ${name} is closed`);
+        }
         return executeDirectly(name, sql, parameters);
       },
       async close() {
-        const database = getOpenDatabase(name);
-        await byteStore.writeBytes(getPath(name), database.export());
+        autosave?.cancelSave();
+        await saveBytes(database.export());
         database.close();
         openDatabases.delete(name);
       },
@@ -98,14 +115,14 @@ export function createFakeDatabaseService(
       const bytes = await byteStore.readBytes(getPath(name));
       assertClosed(name);
       // sql.js may write into the array that it is given.
-      openDatabases.set(name, new sqlJs.Database(new Uint8Array(bytes ?? [])));
-      return createConnection(name);
+      const bytesCopy = new Uint8Array(bytes ?? []);
+      return createConnection(name, new sqlJs.Database(bytesCopy));
     },
     async exportDatabase(name, filePath) {
       if (await files.hasFile(filePath)) {
         throw new Error(`File ${filePath} already exists`);
       }
-      const database = getOpenDatabase(name);
+      const { database } = getOpenDatabase(name);
       if (hasConnectionState(database)) {
         throw new Error(
           `Database ${name} has a transaction, an attachment or a temporary table`,

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../src/services/emitter';
+import { createEmitter, type Unsubscribe } from '../../src/services/emitter';
 import type {
   LocalNotification,
   Notifications,
@@ -13,18 +13,26 @@ export interface FakeNotifications extends Notifications {
   /** Delivers the pending notification `id` ahead of its time. */
   fireNotification(id: string): void;
   pressNotification(target: NotificationTarget): void;
+  onPendingChange(listener: () => void): Unsubscribe;
 }
 
 export function createFakeNotifications(
   switches: SwitchStore,
 ): FakeNotifications {
   const pressEmitter = createEmitter<NotificationTarget>();
+  const pendingEmitter = createEmitter();
   let heldTarget: NotificationTarget | null = null;
+
+  function setPending(pendingNotifications: LocalNotification[]): void {
+    notifications.pendingNotifications = pendingNotifications;
+    pendingEmitter.emit();
+  }
 
   const notifications: FakeNotifications = {
     pendingNotifications: [],
     deliveredNotifications: [],
     settingsOpenCount: 0,
+    onPendingChange: pendingEmitter.subscribe,
     getPermissionStatus: async () =>
       switches.getValues().notificationPermission,
     requestPermission() {
@@ -41,10 +49,10 @@ export function createFakeNotifications(
     },
     async replacePendingNotifications(pendingNotifications) {
       await switches.simulateOperation('notificationScheduling');
-      notifications.pendingNotifications = [...pendingNotifications];
+      setPending([...pendingNotifications]);
     },
     async clearNotifications() {
-      notifications.pendingNotifications = [];
+      setPending([]);
       notifications.deliveredNotifications = [];
     },
     onPress(listener) {
@@ -64,9 +72,7 @@ export function createFakeNotifications(
         throw new Error(`No pending notification has id ${id}`);
       }
       notifications.deliveredNotifications = [...deliveredNotifications, fired];
-      notifications.pendingNotifications = pendingNotifications.filter(
-        pending => pending !== fired,
-      );
+      setPending(pendingNotifications.filter(pending => pending !== fired));
     },
     pressNotification(target) {
       heldTarget = target;

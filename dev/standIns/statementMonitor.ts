@@ -28,10 +28,6 @@ interface StatementMonitor extends StatementControls {
   inspectStatement(statement: LoggedStatement): Promise<void>;
 }
 
-export function isWriteStatement(sql: string): boolean {
-  return WRITE_PATTERN.test(sql);
-}
-
 export function createStatementMonitor(
   switches: SwitchStore,
   isLogEnabled: boolean,
@@ -63,7 +59,7 @@ export function createStatementMonitor(
       if (AGGREGATE_PATTERN.test(sql)) {
         await switches.simulateOperation('databaseAggregate');
       }
-      if (isWriteStatement(sql)) {
+      if (WRITE_PATTERN.test(sql)) {
         await switches.simulateOperation('databaseWrite');
       } else if (READ_PATTERN.test(sql)) {
         await switches.simulateOperation('databaseRead');

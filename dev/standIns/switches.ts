@@ -41,6 +41,10 @@ export interface Switches extends OperationSwitches {
   notificationAnswer: 'granted' | 'denied';
   /** Whether Restore finds a subscription bought on another phone. */
   hasRestorablePurchase: boolean;
+  /** Preview only: the system's text size. */
+  fontScale: number;
+  /** Preview only: the height of the on-screen keyboard. 0 is closed. */
+  keyboardHeight: number;
 }
 
 export const DEFAULT_SWITCHES: Switches = {
@@ -68,6 +72,8 @@ export const DEFAULT_SWITCHES: Switches = {
   notificationPermission: 'undecided',
   notificationAnswer: 'granted',
   hasRestorablePurchase: false,
+  fontScale: 1,
+  keyboardHeight: 0,
 };
 
 export interface SwitchStore {

@@ -1,0 +1,38 @@
+import { API_URL } from './support/environment';
+import { expect, test } from './support/fixtures';
+
+test('a write survives a reload while the server is unreachable', async ({
+  page,
+  openApp,
+}) => {
+  const phone = await openApp({ entries: [{ amountMinor: 100 }] });
+  await phone.executeSql('UPDATE entry SET amount_minor = 250');
+  await page.route(`${API_URL}/**`, route => route.abort());
+
+  await phone.relaunch();
+
+  await expect(
+    page.getByRole('button', { name: 'Profit, $2.50' }),
+  ).toBeVisible();
+});
+
+test('Escape acts as the back button', async ({ page, openApp }) => {
+  const phone = await openApp();
+  await phone.navigate('About');
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeHidden();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('the control panel loads the demo data', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto('/');
+
+  await page.getByRole('button', { name: 'Load demo data' }).click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Fern & Flour Bakery' }),
+  ).toBeVisible();
+});

@@ -1,16 +1,25 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../styles/metrics';
 
-/** Chips that scroll sideways across the gutters of the parent. */
-export function ChipRow({ children }: PropsWithChildren): ReactNode {
+interface ChipRowProps {
+  /** The parent's horizontal padding. */
+  inset?: number;
+  children: ReactNode;
+}
+
+/** Chips that scroll sideways across the padding of the parent. */
+export function ChipRow({
+  inset = spacing.gutter,
+  children,
+}: ChipRowProps): ReactNode {
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-      contentContainerStyle={styles.content}>
+      style={[styles.scroll, { marginHorizontal: -inset }]}
+      contentContainerStyle={[styles.content, { paddingHorizontal: inset }]}>
       {children}
     </ScrollView>
   );
@@ -21,12 +30,10 @@ const styles = StyleSheet.create({
   scroll: {
     flexGrow: 0,
     flexShrink: 0,
-    marginHorizontal: -spacing.gutter,
     marginVertical: -spacing.sm,
   },
   content: {
     gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },
 });

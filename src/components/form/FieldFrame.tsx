@@ -11,6 +11,8 @@ export interface FieldProps {
   isLabelHidden?: boolean;
   isOptional?: boolean;
   error?: string;
+  /** Marks the box, but leaves showing `error` to the parent. */
+  isErrorHidden?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,6 +27,7 @@ export function FieldFrame({
   isLabelHidden = false,
   isOptional,
   error,
+  isErrorHidden = false,
   style,
   isFocused = false,
   children,
@@ -44,7 +47,7 @@ export function FieldFrame({
           ]}
         />
       </View>
-      {hasError && <FieldMessage message={error} />}
+      {hasError && !isErrorHidden && <FieldMessage message={error} />}
     </View>
   );
 }

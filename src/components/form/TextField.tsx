@@ -21,6 +21,7 @@ export function TextField({
   isLabelHidden,
   isOptional,
   error,
+  isErrorHidden,
   style,
   icon,
   accessory,
@@ -40,6 +41,7 @@ export function TextField({
       isOptional={isOptional}
       isFocused={isFocused}
       error={error}
+      isErrorHidden={isErrorHidden}
       style={style}>
       {icon && (
         <View style={styles.icon}>

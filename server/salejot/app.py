@@ -6,18 +6,19 @@ from typing import Any
 
 from apiflask import APIFlask, HTTPError
 from flask import Response
-from flask.json.provider import DefaultJSONProvider
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from salejot.celery_app import create_celery_app
 from salejot.config import BaseConfig
 from salejot.errors import create_error_response
 from salejot.extensions import bcrypt, db, login_manager, mail, migrate, socketio
+from salejot.json_provider import JsonProvider
 from salejot.openapi import init_openapi
 from salejot.rate_limits import add_retry_after_header, limiter
 from salejot.routes import account, auth, feedback, health, reset_page
 from salejot.routes.socket_connection import authenticate_socket
 from salejot.sessions import authenticate_request
+from salejot.socket_limits import limit_websocket_input
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
 
@@ -29,15 +30,6 @@ SECURITY_HEADERS = {
     "Referrer-Policy": "no-referrer",
     "X-Content-Type-Options": "nosniff",
 }
-
-
-class JsonProvider(DefaultJSONProvider):
-    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        try:
-            return super().loads(s, **kwargs)
-        except RecursionError as error:
-            # Flask answers a ValueError with 400.
-            raise ValueError("JSON is nested too deeply") from error
 
 
 def create_app(config: Mapping[str, Any]) -> APIFlask:
@@ -53,9 +45,6 @@ def create_app(config: Mapping[str, Any]) -> APIFlask:
     app.config.from_object(BaseConfig)
     app.config.update(config)
     app.json = JsonProvider(app)
-    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
-        app.wsgi_app, x_for=app.config["TRUSTED_PROXY_COUNT"], x_proto=0
-    )
 
     _init_extensions(app)
     for routes in (auth, reset_page, account, feedback, health):
@@ -65,6 +54,9 @@ def create_app(config: Mapping[str, Any]) -> APIFlask:
     app.after_request(add_retry_after_header)
     app.after_request(_add_security_headers)
     init_openapi(app)
+
+    wsgi_app = ProxyFix(app.wsgi_app, x_for=app.config["TRUSTED_PROXY_COUNT"], x_proto=0)
+    app.wsgi_app = limit_websocket_input(wsgi_app)  # type: ignore[method-assign, assignment]
     return app
 
 
@@ -79,12 +71,8 @@ def _init_extensions(app: APIFlask) -> None:
     login_manager.init_app(app, add_context_processor=False)
     login_manager.request_loader(authenticate_request)
 
-    socket_options = {
-        # Without HTTP polling, a load balancer needs no sticky sessions.
-        "transports": ["websocket"],
-        "max_http_buffer_size": app.config["MAX_CONTENT_LENGTH"],
-        **app.config["SOCKETIO"],
-    }
+    # Without HTTP polling, a load balancer needs no sticky sessions.
+    socket_options = {"transports": ["websocket"], **app.config["SOCKETIO"]}
     socketio.init_app(app, **socket_options)
     socketio.on_event("connect", authenticate_socket)
 

@@ -4,6 +4,7 @@ import email
 import email.policy
 from collections.abc import Callable
 from email.message import EmailMessage
+from typing import Any
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
@@ -21,9 +22,11 @@ class CallbackHandler:
         return "250 OK"
 
 
-def start_smtp_server(handler: CallbackHandler, port: int) -> Controller:
-    """Listen on the loopback `port` in a daemon thread."""
-    controller = Controller(handler, hostname=LOOPBACK_HOST, port=port, server_hostname="localhost")
+def start_smtp_server(handler: CallbackHandler, port: int, **options: Any) -> Controller:
+    """Listen on the loopback `port` in a daemon thread. `options` go to aiosmtpd."""
+    controller = Controller(
+        handler, hostname=LOOPBACK_HOST, port=port, server_hostname="localhost", **options
+    )
     controller.start()
     return controller
 

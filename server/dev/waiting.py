@@ -1,0 +1,15 @@
+"""Waits for a condition that another thread or process will make true."""
+
+import time
+from collections.abc import Callable
+
+TIMEOUT_SECONDS = 60
+POLL_INTERVAL_SECONDS = 0.05
+
+
+def wait_until(condition: Callable[[], object], description: str) -> None:
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    while not condition():
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"Waited {TIMEOUT_SECONDS} seconds for {description}")
+        time.sleep(POLL_INTERVAL_SECONDS)

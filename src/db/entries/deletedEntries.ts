@@ -20,13 +20,8 @@ export function listDeletedEntries(
     limit,
   }: PageRequest<Pick<DeletedEntry, 'deletedAt' | 'sequenceNumber'>>,
 ): Promise<DeletedEntry[]> {
-  let query = database.selectFrom('entry').where(IS_DELETED);
-  if (after !== null) {
-    query = query.where(
-      sql<SqlBool>`(entry.deleted_at, entry.sequence_number) < (${after.deletedAt}, ${after.sequenceNumber})`,
-    );
-  }
-  return query
+  const allRows = database
+    .selectFrom('entry')
     .select([
       ...ENTRY_COLUMNS,
       'entry.sequence_number as sequenceNumber',
@@ -34,8 +29,19 @@ export function listDeletedEntries(
       'entry.deleted_at as deletedAt',
     ])
     .$narrowType<{ deletionId: string; deletedAt: string }>()
-    .orderBy('entry.deleted_at', 'desc')
-    .orderBy('entry.sequence_number', 'desc')
+    .where(IS_DELETED);
+  // A row-value comparison would seek by `deleted_at` alone, which all entries
+  // of one deletion share.
+  const query =
+    after === null
+      ? allRows
+      : allRows
+          .where('entry.deleted_at', '=', after.deletedAt)
+          .where('entry.sequence_number', '<', after.sequenceNumber)
+          .unionAll(allRows.where('entry.deleted_at', '<', after.deletedAt));
+  return query
+    .orderBy('deletedAt', 'desc')
+    .orderBy('sequenceNumber', 'desc')
     .limit(limit)
     .execute();
 }

@@ -1,8 +1,8 @@
 import type { Logo } from '../../domain/businessProfile';
 import { formatQuantity } from '../../domain/lineItems';
 import type { Locale } from '../../domain/locale';
-import { createMoneyFormatter } from '../../domain/moneyFormat';
-import type { ReceiptDocument } from '../../domain/receipt/receipt';
+import { createMoneyFormatter, type DecimalSeparator, type FormatMoney } from '../../domain/moneyFormat';
+import type { LineItem, ReceiptDocument } from '../../domain/receipt/receipt';
 import { formatReceiptNumber } from '../../domain/receiptNumber';
 import { i18n } from '../../i18n/i18n';
 import {
@@ -44,14 +44,7 @@ export function createReceiptViewModel(
   const { languageTag, decimalSeparator } = locale;
   const formatMoney = createMoneyFormatter(languageTag, business.currency);
   const total = formatMoney(sale.amountMinor);
-  const itemLines = receipt.items.map(item => ({
-    description: item.description,
-    pricing: {
-      quantity: formatQuantity(item.quantityThousandths, decimalSeparator),
-      unitPrice: formatMoney(item.unitPriceMinor),
-    },
-    total: formatMoney(item.totalMinor),
-  }));
+  const itemLines = receipt.items.map(item => formatItemLine(item, formatMoney, decimalSeparator));
   const saleLine = { description: sale.title, pricing: null, total };
 
   return {
@@ -63,6 +56,17 @@ export function createReceiptViewModel(
     total,
     note: receipt.showNote ? sale.note : null,
     hasAppMark: receipt.hasAppMark,
+  };
+}
+
+export function formatItemLine(item: LineItem, formatMoney: FormatMoney, decimalSeparator: DecimalSeparator): ReceiptLine {
+  return {
+    description: item.description,
+    pricing: {
+      quantity: formatQuantity(item.quantityThousandths, decimalSeparator),
+      unitPrice: formatMoney(item.unitPriceMinor),
+    },
+    total: formatMoney(item.totalMinor),
   };
 }
 

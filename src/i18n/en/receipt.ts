@@ -31,7 +31,7 @@ export const receipt = {
     unitPrice: 'Item {{position}} unit price',
     unitPricePlaceholder: 'Price',
     remove: 'Remove item {{position}}',
-    edit: 'Edit {{description}}, {{pricing}}, {{total}}',
+    editHint: 'Opens this item for editing',
     suggestion: '{{description}}, {{unitPrice}}',
   },
   errors: {
@@ -67,14 +67,13 @@ export const receipt = {
     quotaLeft: '{{remainingCount}} of {{limit}} free receipts left this month',
     quotaUsed: 'No free receipts left this month',
     goPro: 'Go Pro',
-    issueFailed:
-      "Couldn't issue the receipt. Your draft is saved. Check that your phone has free space.",
     shareFailed:
       "Couldn't share the receipt. Trying again won't use up another one.",
   },
   document: {
     title: 'Receipt',
     reference: 'Receipt {{number}}',
+    logo: 'Business logo',
     number: 'Receipt no.',
     date: 'Date',
     customer: 'Customer',

@@ -1,11 +1,20 @@
 import type { ReactNode } from 'react';
-import { BackHeader } from '../../components/layout/BackHeader';
-import { Screen } from '../../components/layout/Screen';
+import { useSale } from '../../hooks/receipt/useSale';
+import type { StackScreenProps } from '../../navigation/routes';
+import { ReceiptForm } from './editor/ReceiptForm';
+import { ReceiptFallback } from './ReceiptFallback';
 
-export function ReceiptEditorScreen(): ReactNode {
-  return (
-    <Screen>
-      <BackHeader />
-    </Screen>
+const SHIMMER_HEIGHTS = [78, 82, 78, 78, 78];
+
+export function ReceiptEditorScreen({
+  route,
+}: StackScreenProps<'ReceiptEditor'>): ReactNode {
+  const entryId = route.params?.entryId;
+  const saleQuery = useSale(entryId);
+
+  return entryId === undefined || saleQuery.data ? (
+    <ReceiptForm initialSale={saleQuery.data ?? null} />
+  ) : (
+    <ReceiptFallback query={saleQuery} shimmerHeights={SHIMMER_HEIGHTS} />
   );
 }

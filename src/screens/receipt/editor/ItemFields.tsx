@@ -1,0 +1,141 @@
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  StyleSheet,
+  type TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { FieldMessage } from '../../../components/form/FieldMessage';
+import {
+  TextField,
+  type TextFieldProps,
+} from '../../../components/form/TextField';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import {
+  isBlankItem,
+  type ItemFormErrors,
+  type ItemFormValues,
+} from '../../../domain/receipt/itemForm';
+import type { ItemSuggestion } from '../../../domain/receipt/suggestions';
+import { useMoney } from '../../../hooks/locale/useMoney';
+import { spacing } from '../../../styles/metrics';
+import { describeItemErrors } from './errorMessages';
+import { ItemSuggestions } from './ItemSuggestions';
+
+const QUANTITY_WIDTH = 76;
+const MIN_PRICE_WIDTH = 96;
+
+interface ItemFieldsProps {
+  /** Counts from 1. */
+  position: number;
+  values: ItemFormValues;
+  totalMinor?: number;
+  errors?: ItemFormErrors;
+  suggestions: ItemSuggestion[];
+  onChange(values: ItemFormValues): void;
+  onFocus(): void;
+  onRemove(): void;
+}
+
+/** An expanded item: its description, quantity and unit price. */
+export function ItemFields({
+  position,
+  values,
+  totalMinor = 0,
+  errors = {},
+  suggestions,
+  onChange,
+  onFocus,
+  onRemove,
+}: ItemFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useMoney();
+  const { fontScale } = useWindowDimensions();
+  const quantityRef = useRef<TextInput>(null);
+  const priceRef = useRef<TextInput>(null);
+  const messages = describeItemErrors(errors, t);
+
+  function bindField(name: keyof ItemFormValues): Partial<TextFieldProps> {
+    return {
+      isLabelHidden: true,
+      isErrorHidden: true,
+      autoComplete: 'off',
+      value: values[name],
+      error: messages[name],
+      onChangeText: text => onChange({ ...values, [name]: text }),
+      onFocus,
+    };
+  }
+
+  return (
+    <View style={styles.fields}>
+      <View style={styles.row}>
+        <TextField
+          {...bindField('description')}
+          label={t('receipt.item.description', { position })}
+          placeholder={t('receipt.item.descriptionPlaceholder')}
+          autoFocus={isBlankItem(values)}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => quantityRef.current?.focus()}
+          style={styles.description}
+        />
+        <IconButton
+          icon="trash"
+          label={t('receipt.item.remove', { position })}
+          color="textSecondary"
+          onPress={onRemove}
+        />
+      </View>
+      {messages.description && <FieldMessage message={messages.description} />}
+      <ItemSuggestions
+        suggestions={suggestions}
+        values={values}
+        onChange={onChange}
+      />
+      <View style={[styles.row, styles.amountRow]}>
+        <TextField
+          {...bindField('quantityText')}
+          ref={quantityRef}
+          label={t('receipt.item.quantity', { position })}
+          placeholder={t('receipt.item.quantityPlaceholder')}
+          inputMode="decimal"
+          selectTextOnFocus
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => priceRef.current?.focus()}
+          style={{ width: QUANTITY_WIDTH * fontScale }}
+        />
+        <Icon name="xmark" size={11} color="textSecondary" />
+        <TextField
+          {...bindField('priceText')}
+          ref={priceRef}
+          label={t('receipt.item.unitPrice', { position })}
+          placeholder={t('receipt.item.unitPricePlaceholder')}
+          inputMode="decimal"
+          returnKeyType="done"
+          style={[styles.price, { flexBasis: MIN_PRICE_WIDTH * fontScale }]}
+        />
+        <AppText variant="bodyStrong" align="right" style={styles.total}>
+          {formatMoney(totalMinor)}
+        </AppText>
+      </View>
+      {messages.quantityText && (
+        <FieldMessage message={messages.quantityText} />
+      )}
+      {messages.priceText && <FieldMessage message={messages.priceText} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  amountRow: { flexWrap: 'wrap' },
+  description: { flex: 1 },
+  price: { flexGrow: 1 },
+  total: { minWidth: 88, maxWidth: '100%', marginLeft: 'auto' },
+});

@@ -1,0 +1,61 @@
+import {
+  CommonActions,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { StackScreenProps } from '../../navigation/routes';
+
+type ReceiptScreenName = 'ReceiptEditor' | 'ReceiptPreview';
+type Navigation = StackScreenProps<ReceiptScreenName>['navigation'];
+
+interface ReceiptNavigation {
+  /** If true, `openTarget` goes back and so closes the current screen. */
+  isTargetPrevious(): boolean;
+  openTarget(entryId: string): void;
+}
+
+/** Moves between the editor and the preview without stacking either twice. */
+export function useReceiptNavigation(
+  target: ReceiptScreenName,
+): ReceiptNavigation {
+  const navigation = useNavigation<Navigation>();
+
+  function isTargetPrevious(): boolean {
+    return navigation.getState().routes.at(-2)?.name === target;
+  }
+
+  function openTarget(entryId: string): void {
+    // A screen still takes presses during its transition.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (isTargetPrevious()) {
+      navigation.goBack();
+    } else {
+      navigation.navigate(target, { entryId });
+    }
+  }
+
+  return { isTargetPrevious, openTarget };
+}
+
+/** Once `isIssued`, removes the editor below the preview, so Back skips it. */
+export function useEditorRemoval(isIssued: boolean): void {
+  const navigation = useNavigation<Navigation>();
+  const previewKey = useRoute().key;
+
+  useEffect(() => {
+    const state = navigation.getState();
+    const previewIndex = state.routes.findIndex(
+      ({ key }) => key === previewKey,
+    );
+    const previousRoute = state.routes[previewIndex - 1];
+    if (isIssued && previousRoute?.name === 'ReceiptEditor') {
+      const routes = state.routes.filter(route => route !== previousRoute);
+      navigation.dispatch(
+        CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
+      );
+    }
+  }, [isIssued, navigation, previewKey]);
+}

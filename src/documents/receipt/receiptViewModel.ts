@@ -1,7 +1,11 @@
 import type { Logo } from '../../domain/businessProfile';
 import { formatQuantity } from '../../domain/lineItems';
 import type { Locale } from '../../domain/locale';
-import { createMoneyFormatter, type DecimalSeparator, type FormatMoney } from '../../domain/moneyFormat';
+import {
+  createMoneyFormatter,
+  type DecimalSeparator,
+  type FormatMoney,
+} from '../../domain/moneyFormat';
 import type { LineItem, ReceiptDocument } from '../../domain/receipt/receipt';
 import { formatReceiptNumber } from '../../domain/receiptNumber';
 import { i18n } from '../../i18n/i18n';
@@ -44,7 +48,9 @@ export function createReceiptViewModel(
   const { languageTag, decimalSeparator } = locale;
   const formatMoney = createMoneyFormatter(languageTag, business.currency);
   const total = formatMoney(sale.amountMinor);
-  const itemLines = receipt.items.map(item => formatItemLine(item, formatMoney, decimalSeparator));
+  const itemLines = receipt.items.map(item =>
+    formatItemLine(item, formatMoney, decimalSeparator),
+  );
   const saleLine = { description: sale.title, pricing: null, total };
 
   return {
@@ -59,7 +65,11 @@ export function createReceiptViewModel(
   };
 }
 
-export function formatItemLine(item: LineItem, formatMoney: FormatMoney, decimalSeparator: DecimalSeparator): ReceiptLine {
+export function formatItemLine(
+  item: LineItem,
+  formatMoney: FormatMoney,
+  decimalSeparator: DecimalSeparator,
+): ReceiptLine {
   return {
     description: item.description,
     pricing: {

@@ -1,5 +1,6 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
-import { getJournalDateSpan, getRangeTotals } from '../../db/csv/csvExport';
+import { getJournalDateSpan } from '../../db/csv/journalDateSpan';
+import { getFilteredTotals } from '../../db/entries/filteredEntries';
 import type { DateRange } from '../../domain/localDate';
 import type { Totals } from '../../domain/totals';
 import { exportCsv } from '../../workflows/csv/exportCsv';
@@ -24,7 +25,7 @@ export function useJournalDateSpan(): UseQueryResult<DateRange | null> {
 
 export function useRangeTotals(range: DateRange): UseQueryResult<Totals> {
   return useJournalQuery(['csv', 'totals', range], ({ database }) =>
-    getRangeTotals(database, range),
+    getFilteredTotals(database, { range }),
   );
 }
 

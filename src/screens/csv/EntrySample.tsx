@@ -45,7 +45,7 @@ function SampleRow({ entry }: { entry: EntryFields }): ReactNode {
       <Avatar title={entry.title} />
       <View style={styles.content}>
         <View style={styles.text}>
-          <AppText variant="bodyStrong">{entry.title}</AppText>
+          <AppText weight="medium">{entry.title}</AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {details}
           </AppText>

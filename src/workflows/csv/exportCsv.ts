@@ -1,4 +1,4 @@
-import { getRangeTotals } from '../../db/csv/csvExport';
+import { getFilteredTotals } from '../../db/entries/filteredEntries';
 import { visitEntryBatches } from '../../db/entries/entryBatches';
 import type { AmountFormat } from '../../domain/amountInput';
 import {
@@ -18,7 +18,7 @@ export async function exportCsv(
 ): Promise<void> {
   const fileName = `salejot-${range.start}-to-${range.end}.csv`;
   const filePath = `${files.cacheDirectory}/${fileName}`;
-  const { entryCount } = await getRangeTotals(database, range);
+  const { entryCount } = await getFilteredTotals(database, { range });
   let writtenCount = 0;
   try {
     await files.writeFile(filePath, formatCsvHeader(amountFormat), 'utf8');

@@ -1,4 +1,4 @@
-import { getRangeTotals } from '../../db/csv/csvExport';
+import { getFilteredTotals } from '../../db/entries/filteredEntries';
 import { listKnownIds } from '../../db/csv/csvImport';
 import { visitEntryBatches } from '../../db/entries/entryBatches';
 import type { JournalDatabase } from '../../db/schema';
@@ -94,7 +94,7 @@ async function countMatchCandidates(
   if (range === null) {
     return matchCounts;
   }
-  const { entryCount } = await getRangeTotals(database, range);
+  const { entryCount } = await getFilteredTotals(database, { range });
   let visitedCount = 0;
   await visitEntryBatches(database, range, async journalEntries => {
     addMatchCounts(

@@ -1,11 +1,5 @@
 import type { DateRange } from '../../domain/localDate';
-import type { Totals } from '../../domain/totals';
-import {
-  IS_NOT_DELETED,
-  isDateInRange,
-  parseTotalsRow,
-  TOTALS_COLUMNS,
-} from '../entries/expressions';
+import { IS_NOT_DELETED } from '../entries/expressions';
 import type { JournalDatabase } from '../schema';
 
 /** Returns the dates of the oldest and newest entry, or null without entries. */
@@ -24,17 +18,4 @@ export async function getJournalDateSpan(
     ])
     .executeTakeFirstOrThrow();
   return start && end ? { start, end } : null;
-}
-
-export async function getRangeTotals(
-  database: JournalDatabase,
-  range: DateRange,
-): Promise<Totals> {
-  const row = await database
-    .selectFrom('entry')
-    .select(TOTALS_COLUMNS)
-    .where(IS_NOT_DELETED)
-    .where(isDateInRange(range))
-    .executeTakeFirstOrThrow();
-  return parseTotalsRow(row);
 }

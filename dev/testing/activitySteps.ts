@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -35,10 +35,6 @@ function getListIndex(element: ReturnType<typeof screen.getByRole>): number {
 
 export function expectRowTitles(expectedTitles: string[]): Promise<void> {
   return waitFor(() => expect(getRowTitles()).toEqual(expectedTitles));
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function longPressRow(entryId: string): Promise<void> {

@@ -1,12 +1,6 @@
 import fc from 'fast-check';
-import {
-  buildEntries,
-  buildEntry,
-  TEST_NOW,
-} from '../../../dev/sampleData/factories';
+import { buildEntries, TEST_NOW } from '../../../dev/sampleData/factories';
 import { createTestDatabase } from '../../../dev/testing/testDatabase';
-import { issueReceipt } from '../receipts/issueReceipt';
-import { saveReceipt } from '../receipts/saveReceipt';
 import { listActivityEntries } from './activityEntries';
 import { deleteEntries } from './deletion';
 
@@ -29,13 +23,12 @@ async function listAllPages(database, filter, limit) {
   return entries;
 }
 
-async function createDatabaseWithReceipt() {
-  const database = await createTestDatabase({ profile: {}, entries: [{}] });
-  const receipt = { customerName: 'Corner Café', showNote: false, items: [] };
-  const sale = buildEntry({ title: 'Cake order' });
-  const entryId = await saveReceipt(database, { sale, receipt }, NOW);
-  await issueReceipt(database, entryId, NOW);
-  return database;
+function createDatabaseWithReceipt() {
+  return createTestDatabase({
+    profile: {},
+    entries: [{ title: 'Bread' }],
+    receipts: [{ title: 'Cake order', customerName: 'Corner Café' }],
+  });
 }
 
 describe('paging', () => {

@@ -1,11 +1,15 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { buildEntries } from '../../../dev/sampleData/factories';
 import {
   expectRowTitles,
   getRowTitles,
-  pressButton,
   renderActivity,
 } from '../../../dev/testing/activitySteps';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from '../../../dev/testing/userActions';
 
 const ENTRIES = [
   { title: 'Rent', type: 'out', date: '2027-02-01' },
@@ -16,7 +20,7 @@ const ALL_TITLES = ['Äpfel', 'Rice', 'Rent'];
 const TOTALS_STATEMENT = /count\(\*\).*instr/;
 
 function typeQuery(text) {
-  fireEvent.changeText(screen.getByLabelText('Search titles and notes'), text);
+  fillField('Search titles and notes', text);
 }
 
 function navigateWithFilter(app, filter) {
@@ -34,7 +38,7 @@ test('typing filters the list without a submit', async () => {
 test('a type chip filters by type', async () => {
   await renderActivity({ entries: ENTRIES });
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Money out' }));
+  await selectOption('Money out');
 
   await expectRowTitles(['Rent']);
 });
@@ -43,7 +47,7 @@ test('the Dates sheet filters by period', async () => {
   await renderActivity({ entries: ENTRIES });
 
   await pressButton('Dates');
-  await userEvent.press(screen.getByRole('radio', { name: 'Last month' }));
+  await selectOption('Last month');
 
   await expectRowTitles(['Rent']);
 });

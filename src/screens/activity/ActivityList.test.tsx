@@ -4,9 +4,9 @@ import { buildEntries } from '../../../dev/sampleData/factories';
 import {
   getRowTitles,
   longPressRow,
-  pressButton,
   renderActivity,
 } from '../../../dev/testing/activitySteps';
+import { pressButton } from '../../../dev/testing/userActions';
 
 function getListProps() {
   return screen.UNSAFE_getByType(FlashList.type).props;

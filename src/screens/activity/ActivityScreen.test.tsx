@@ -2,9 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildEntry, TEST_NOW } from '../../../dev/sampleData/factories';
 import {
   getRowTitles,
-  pressButton,
   renderActivity,
 } from '../../../dev/testing/activitySteps';
+import { pressButton } from '../../../dev/testing/userActions';
 import { issueReceipt } from '../../db/receipts/issueReceipt';
 import { saveReceipt } from '../../db/receipts/saveReceipt';
 import { AddEntryScreen } from '../entry/AddEntryScreen';

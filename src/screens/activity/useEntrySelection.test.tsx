@@ -4,9 +4,9 @@ import {
   expectRowTitles,
   getRowTitles,
   longPressRow,
-  pressButton,
   renderActivity,
 } from '../../../dev/testing/activitySteps';
+import { pressButton, selectOption } from '../../../dev/testing/userActions';
 import * as entryRowModule from './EntryRow';
 
 const ENTRIES = [
@@ -73,7 +73,7 @@ describe('selecting', () => {
     await renderActivity({
       entries: [...buildEntries(119), { id: 'newest' }, { type: 'out' }],
     });
-    await userEvent.press(screen.getByRole('radio', { name: 'Money in' }));
+    await selectOption('Money in');
     await screen.findByText('120 entries');
     await longPressRow('newest');
 
@@ -90,10 +90,7 @@ describe('the selection ends', () => {
     ['on Cancel', () => pressButton('Cancel selection')],
     ["on Android's back button", app => app.pressBackButton()],
     ['when its last row is unchecked', () => pressCheckbox(/^Tea/)],
-    [
-      'when the filter changes',
-      () => userEvent.press(screen.getByRole('radio', { name: 'Money in' })),
-    ],
+    ['when the filter changes', () => selectOption('Money in')],
   ])('%s', async (_, performAction) => {
     const app = await renderWithTeaSelected();
 

@@ -1,9 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  expectRowTitles,
-  pressButton,
-} from '../../../dev/testing/activitySteps';
+import { expectRowTitles } from '../../../dev/testing/activitySteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import { deleteEntries } from '../../db/entries/deletion';
 import { listFilteredEntryIds } from '../../db/entries/filteredEntries';
 

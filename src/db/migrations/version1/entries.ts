@@ -17,7 +17,7 @@ export const ENTRY_STATEMENTS = [
   ) STRICT`,
 
   `CREATE INDEX entry_totals_index
-    ON entry (date, type, amount_minor) WHERE deleted = 0`,
+    ON entry (date, type, amount_minor, title_key) WHERE deleted = 0`,
 
   `CREATE INDEX entry_activity_index
     ON entry (date, sequence_number, type, amount_minor, search_text)

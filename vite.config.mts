@@ -37,7 +37,7 @@ const workletsPlugin: Plugin = {
         filename,
         babelrc: false,
         configFile: false,
-        parserOpts: { plugins: ['jsx'] },
+        parserOpts: { plugins: ['jsx', 'typescript'] },
         plugins: [
           ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
         ],

@@ -1,23 +1,26 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { Credentials } from '../../src/domain/account/fieldRules';
 import type { ReceivedRequest, Route } from '../fakeAccountsServerRoutes';
 import type { RenderedApp } from './renderApp';
+import { fillField, pressButton } from './userActions';
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+export function signUp(credentials: Credentials): Promise<void> {
+  return submitCredentials('Create account', credentials);
 }
 
-export function fillFields(textByLabel: Record<string, string>): void {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
-  }
+export function signIn(credentials: Credentials): Promise<void> {
+  return submitCredentials('Sign in', credentials);
 }
 
 /** Starts on Welcome, and does not wait for the server's response. */
-export async function signIn({ email, password }: Credentials): Promise<void> {
-  await pressButton('Sign in');
-  fillFields({ 'E-mail': email, Password: password });
-  await pressButton('Sign in');
+async function submitCredentials(
+  buttonName: string,
+  { email, password }: Credentials,
+): Promise<void> {
+  await pressButton(buttonName);
+  fillField('E-mail', email);
+  fillField('Password', password);
+  await pressButton(buttonName);
 }
 
 export async function openSignOutDialog(app: RenderedApp): Promise<void> {

@@ -22,3 +22,11 @@ async function submitCredentials(
   await page.getByLabel('Password', { exact: true }).fill(password);
   await button.click();
 }
+
+/** Starts on Sign in. */
+export async function requestResetLink(page: Page, email: string) {
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByRole('button', { name: 'Forgot your password?' }).click();
+  await page.getByRole('button', { name: 'Send reset link' }).click();
+  await page.getByRole('heading', { name: 'Check your e-mail' }).waitFor();
+}

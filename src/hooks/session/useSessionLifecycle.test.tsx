@@ -3,10 +3,10 @@ import {
   expectOpenJournal,
   expectSocketCount,
   expectWelcome,
-  pressButton,
   signIn,
 } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 
 async function renderRevokedApp(reason = 'password_reset') {
   const app = await renderApp({ entries: [{ amountMinor: 6950 }] });

@@ -60,8 +60,8 @@ export const account = {
     journalTitle: 'Your journal is erased',
     journalMessage:
       'Every entry and receipt on this phone goes too. We have no copy.',
-    subscriptionTitle: "Pro isn't cancelled for you",
-    subscriptionMessage: "If you subscribe, cancel in your phone's app store.",
+    subscriptionTitle: "This doesn't cancel Pro",
+    subscriptionMessage: 'If you have it, cancel it in your app store.',
     backupMessage: 'Keep a copy that you can restore later.',
     password: 'Your password',
     submit: 'Delete account and journal',
@@ -88,6 +88,6 @@ export const account = {
     label: 'Sign out',
     title: 'Sign out?',
     message:
-      "Your journal stays on this phone, and we have no copy of it. You'll need your password and the internet to open it again.",
+      "Your journal stays on this phone. We have no copy. To open it again, you'll need your password and the internet.",
   },
 } as const;

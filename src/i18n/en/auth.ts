@@ -40,11 +40,12 @@ export const auth = {
   },
   resetForm: {
     title: 'Reset your password',
-    message: "We'll e-mail you a link to choose a new one.",
+    message:
+      "Enter your e-mail and we'll send you a link to choose a new password.",
     submit: 'Send reset link',
     sentTitle: 'Check your e-mail',
     sentMessage:
-      "If {{email}} has an account, a link is on its way. It works for one hour. If you can't find it, look in your spam folder.",
+      'If {{email}} has an account, a link is on its way. It works for one hour. Check your spam folder too.',
     backToSignIn: 'Back to sign in',
     tryAgain: "Didn't get it? Try again",
   },

@@ -9,7 +9,7 @@ import { spacing } from '../../styles/metrics';
 
 interface AccountFormLayoutProps {
   title: string;
-  intro?: { icon: IconName; message: string };
+  intro: { icon: IconName; message: string };
   submitButton: ReactNode;
   children: ReactNode;
 }
@@ -25,18 +25,14 @@ export function AccountFormLayout({
       header={<BackHeader title={title} />}
       actions={submitButton}
       contentStyle={styles.content}>
-      {intro && (
-        <View style={styles.intro}>
-          <GradientIcon icon={intro.icon} size={48} />
-          <AppText
-            variant="label"
-            weight="regular"
-            color="textSecondary"
-            style={styles.message}>
+      <View style={styles.intro}>
+        <GradientIcon icon={intro.icon} size={48} />
+        <View style={styles.message}>
+          <AppText variant="label" weight="regular" color="textSecondary">
             {intro.message}
           </AppText>
         </View>
-      )}
+      </View>
       {children}
     </ScrollScreen>
   );

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { fillFields, pressButton } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 
 async function submitEmail(app, email) {
   app.navigate('Account');
   await pressButton('Change e-mail');
-  fillFields({ 'New e-mail': email, Password: app.user.password });
+  fillField('New e-mail', email);
+  fillField('Password', app.user.password);
   await pressButton('Save e-mail');
 }
 

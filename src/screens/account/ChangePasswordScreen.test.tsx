@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import {
   expectOpenJournal,
-  fillFields,
-  pressButton,
   signIn,
   signOut,
 } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 
 async function submitPasswords(app, password, newPassword) {
   app.navigate('ChangePassword');
-  fillFields({ 'Current password': password, 'New password': newPassword });
+  fillField('Current password', password);
+  fillField('New password', newPassword);
   await pressButton('Save password');
 }
 

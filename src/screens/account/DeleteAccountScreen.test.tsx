@@ -1,10 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import {
-  expectSocketCount,
-  fillFields,
-  pressButton,
-} from '../../../dev/testing/accountSteps';
+import { expectSocketCount } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 import { getJournalDatabaseName } from '../../workflows/journal';
 import { BackupScreen } from '../backup/BackupScreen';
 
@@ -16,7 +13,7 @@ async function openDeleteAccount() {
 }
 
 async function submitPassword(password) {
-  fillFields({ 'Your password': password });
+  fillField('Your password', password);
   await pressButton('Delete account and journal');
 }
 
@@ -96,7 +93,7 @@ test('says so if the journal cannot be deleted', async () => {
 test('the return key does not submit', async () => {
   const app = await openDeleteAccount();
   const deleteAccount = jest.spyOn(app.services.accountsApi, 'deleteAccount');
-  fillFields({ 'Your password': app.user.password });
+  fillField('Your password', app.user.password);
 
   fireEvent(screen.getByLabelText('Your password'), 'submitEditing');
 

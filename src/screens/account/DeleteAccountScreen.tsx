@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { BackHeader } from '../../components/layout/BackHeader';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { LinkRow } from '../../components/list/LinkRow';
 import { Row } from '../../components/list/Row';
 import { RowGroup } from '../../components/list/RowGroup';
@@ -8,7 +10,7 @@ import { validateCurrentPassword } from '../../domain/account/fieldRules';
 import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useSession } from '../../hooks/session/useSession';
 import type { StackScreenProps } from '../../navigation/routes';
-import { AccountFormLayout } from './AccountFormLayout';
+import { spacing } from '../../styles/metrics';
 import { PasswordField } from './form/PasswordField';
 import { RequestForm } from './form/RequestForm';
 import { SubmitButton } from './form/SubmitButton';
@@ -24,11 +26,9 @@ export function DeleteAccountScreen({
       initialValues={{ password: '' }}
       validators={{ password: validateCurrentPassword }}
       onSubmit={({ password }) => deleteAccount(password)}>
-      <AccountFormLayout
-        title={t('account.deletion.title')}
-        submitButton={
-          <SubmitButton variant="danger" label={t('account.deletion.submit')} />
-        }>
+      <ScrollScreen
+        header={<BackHeader title={t('account.deletion.title')} />}
+        contentStyle={styles.content}>
         <DeletionConsequences />
         <RowGroup>
           <LinkRow
@@ -44,7 +44,9 @@ export function DeleteAccountScreen({
           enterKeyHint="done"
           onSubmitEditing={() => Keyboard.dismiss()}
         />
-      </AccountFormLayout>
+        {/* Not in the action bar, so it never shows without the password field. */}
+        <SubmitButton variant="danger" label={t('account.deletion.submit')} />
+      </ScrollScreen>
     </RequestForm>
   );
 }
@@ -74,3 +76,7 @@ function DeletionConsequences(): ReactNode {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

@@ -1,17 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  fillFields,
-  listRequests,
-  pressButton,
-} from '../../../dev/testing/accountSteps';
+import { listRequests } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 
 const MESSAGE = 'The chart is hard to read.';
 
 async function openFeedback(message = MESSAGE) {
   const app = await renderApp();
   app.navigate('Feedback');
-  fillFields({ 'Your message': message });
+  fillField('Your message', message);
   return app;
 }
 

@@ -3,13 +3,12 @@ import {
   expectOpenJournal,
   expectSocketCount,
   expectWelcome,
-  fillFields,
   openSignOutDialog,
-  pressButton,
   signIn,
   signOut,
 } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 import { BackupScreen } from '../backup/BackupScreen';
 
 test('Cancel keeps the session', async () => {
@@ -105,7 +104,7 @@ test('a second account on the phone sees nothing of the first', async () => {
 
   await signIn(secondLogin);
   await screen.findByLabelText('Business name');
-  fillFields({ 'Business name': 'Corner Café' });
+  fillField('Business name', 'Corner Café');
   await pressButton('Finish setup');
   await screen.findByLabelText('Profit, $0.00');
   app.navigate('Tabs', { screen: 'Activity' });

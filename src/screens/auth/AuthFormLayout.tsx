@@ -31,7 +31,7 @@ export function AuthFormLayout({
       contentStyle={styles.content}
       header={
         <>
-          <Ribbon opacity={0.18} />
+          <Ribbon variant="faint" />
           <BackHeader />
         </>
       }>

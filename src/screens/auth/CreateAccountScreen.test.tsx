@@ -1,17 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
-  fillFields,
   listRequests,
-  pressButton,
+  signIn,
+  signUp,
 } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 import { TEST_LOGIN } from '../../../dev/testLogin';
 
 async function submitSignUp(email, password = 'a long password') {
   const app = await renderApp({ isSignedIn: false });
-  await pressButton('Create account');
-  fillFields({ 'E-mail': email, Password: password });
-  await pressButton('Create account');
+  await signUp({ email, password });
   return app;
 }
 
@@ -38,4 +37,23 @@ test('an address that is taken carries over to Sign in', async () => {
 
   expect(screen.getByText('Welcome back')).toBeOnTheScreen();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(TEST_LOGIN.email);
+});
+
+test('a late response does not replace a newer session', async () => {
+  const app = await renderApp({ isSignedIn: false });
+  const lateLogin = { email: 'late@example.com', password: 'a long password' };
+  let resolveSignUp;
+  jest
+    .spyOn(app.services.accountsApi, 'signUp')
+    .mockReturnValue(new Promise(resolve => (resolveSignUp = resolve)));
+  await signUp(lateLogin);
+  await pressButton('Back');
+  await signIn(app.user);
+  await screen.findByText(`Signed in as ${app.user.email}`);
+
+  await act(async () =>
+    resolveSignUp(app.accountsServer.createUser(lateLogin)),
+  );
+
+  expect(screen.getByText(`Signed in as ${app.user.email}`)).toBeOnTheScreen();
 });

@@ -1,21 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import {
-  fillFields,
-  listRequests,
-  pressButton,
-} from '../../../dev/testing/accountSteps';
+import { listRequests } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 
 async function openForgotPassword() {
   const app = await renderApp({ isSignedIn: false });
   await pressButton('Sign in');
-  fillFields({ 'E-mail': 'typed@example.com' });
+  fillField('E-mail', 'typed@example.com');
   await pressButton('Forgot your password?');
   return app;
 }
 
 async function requestLink(email) {
-  fillFields({ 'E-mail': email });
+  fillField('E-mail', email);
   await pressButton('Send reset link');
   await screen.findByRole('heading', { name: 'Check your e-mail' });
 }

@@ -4,9 +4,19 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useTheme } from '../../styles/ThemeContext';
 import { GRADIENT_LOCATIONS } from '../../styles/themes';
 
+const OPACITIES = {
+  strong: { light: 0.55, dark: 1 },
+  faint: { light: 0.18, dark: 0.3 },
+};
+
 /** The curved band behind a signed-out screen. Render it before the content. */
-export function Ribbon({ opacity }: { opacity: number }): ReactNode {
-  const { headerGradient } = useTheme();
+export function Ribbon({
+  variant,
+}: {
+  variant: keyof typeof OPACITIES;
+}): ReactNode {
+  const { headerGradient, isDark } = useTheme();
+  const opacity = OPACITIES[variant][isDark ? 'dark' : 'light'];
   const gradientId = useId();
   const stops = GRADIENT_LOCATIONS.map((offset, index) => (
     <Stop key={offset} offset={offset} stopColor={headerGradient[index]} />

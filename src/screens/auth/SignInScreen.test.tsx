@@ -1,15 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  fillFields,
-  listRequests,
-  pressButton,
-} from '../../../dev/testing/accountSteps';
+import { listRequests } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 
 async function openFilledSignIn() {
   const app = await renderApp({ isSignedIn: false });
   await pressButton('Sign in');
-  fillFields({ 'E-mail': app.user.email, Password: app.user.password });
+  fillField('E-mail', app.user.email);
+  fillField('Password', app.user.password);
   return app;
 }
 
@@ -89,11 +87,11 @@ test('a retry after a failure needs no retyping', async () => {
 
 test('editing the password clears its refusal', async () => {
   await openFilledSignIn();
-  fillFields({ Password: 'incorrect' });
+  fillField('Password', 'incorrect');
   await pressButton('Sign in');
   await screen.findByRole('alert');
 
-  fillFields({ Password: 'corrected' });
+  fillField('Password', 'corrected');
 
   expect(screen.queryByRole('alert')).toBeNull();
 });

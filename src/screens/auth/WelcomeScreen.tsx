@@ -24,7 +24,7 @@ export function WelcomeScreen({
   return (
     <ScrollScreen
       backgroundColor="surface"
-      header={<Ribbon opacity={0.55} />}
+      header={<Ribbon variant="strong" />}
       contentStyle={styles.content}
       actions={
         <>

@@ -3,6 +3,7 @@ import { i18n } from '../../i18n/i18n';
 import type { Session } from '../../services/accounts/AccountsApi';
 import {
   type ActiveSession,
+  selectUser,
   sessionEnded,
   sessionStarted,
 } from '../../store/sessionSlice';
@@ -32,8 +33,7 @@ export async function signUp(
   credentials: Credentials,
 ): Promise<void> {
   const session = await scope.services.accountsApi.signUp(credentials);
-  await saveSession(scope, session);
-  startSession(scope, session, 'signUp');
+  await saveAndStartSession(scope, session, 'signUp');
 }
 
 export async function signIn(
@@ -41,21 +41,27 @@ export async function signIn(
   credentials: Credentials,
 ): Promise<void> {
   const session = await scope.services.accountsApi.logIn(credentials);
-  await saveSession(scope, session);
-  startSession(scope, session, 'signIn');
+  await saveAndStartSession(scope, session, 'signIn');
 }
 
-/** Never rejects: an unsaved session still works until the app is closed. */
-async function saveSession(
-  { services, store }: SessionScope,
+async function saveAndStartSession(
+  scope: SessionScope,
   session: Session,
+  origin: ActiveSession['origin'],
 ): Promise<void> {
+  const { services, store } = scope;
+  // A late response to an abandoned form must not replace a newer session.
+  if (selectUser(store.getState())) {
+    return;
+  }
   try {
     await writeStoredSession(services.secureStorage, session);
   } catch (error) {
+    // The unsaved session still works until the app is closed.
     services.crashReporter.reportError(error);
     store.dispatch(snackbarShown({ message: i18n.t('auth.sessionNotSaved') }));
   }
+  startSession(scope, session, origin);
 }
 
 function startSession(

@@ -1,5 +1,6 @@
 """Production settings, read from environment variables."""
 
+import ssl
 from typing import Annotated, Any, Literal, Self
 
 from pydantic import (
@@ -17,6 +18,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from salejot.config import parse_database_url
 
 REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 2}
+# Unlike the other Redis clients, Celery verifies no certificate by default.
+BROKER_TLS_OPTIONS = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
 
 
 class SettingsError(Exception):
@@ -67,6 +70,7 @@ def load_settings() -> Settings:
 def create_production_config(settings: Settings) -> dict[str, Any]:
     """Return the configuration for `create_app`."""
     origin = str(settings.public_url).removesuffix("/")
+    uses_redis_tls = settings.redis_url.startswith("rediss://")
     return {
         "SQLALCHEMY_DATABASE_URI": parse_database_url(settings.database_url),
         "PUBLIC_URL": origin,
@@ -84,6 +88,7 @@ def create_production_config(settings: Settings) -> dict[str, Any]:
         "CELERY": {
             "broker_url": settings.redis_url,
             "broker_transport_options": REDIS_TIMEOUT_OPTIONS,
+            "broker_use_ssl": BROKER_TLS_OPTIONS if uses_redis_tls else None,
         },
         "SOCKETIO": {
             "async_mode": "gevent",

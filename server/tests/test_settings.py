@@ -1,3 +1,5 @@
+import ssl
+
 import pytest
 from dotenv import dotenv_values
 
@@ -60,3 +62,11 @@ def test_smtp_is_encrypted_by_default(monkeypatch):
     monkeypatch.delenv("SMTP_SECURITY")
 
     assert create_production_config(load_settings())["MAIL_USE_TLS"] is True
+
+
+def test_broker_verifies_the_certificate_of_a_tls_redis(monkeypatch):
+    monkeypatch.setenv("REDIS_URL", "rediss://redis.example.com")
+
+    celery_config = create_production_config(load_settings())["CELERY"]
+
+    assert celery_config["broker_use_ssl"] == {"ssl_cert_reqs": ssl.CERT_REQUIRED}

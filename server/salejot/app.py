@@ -12,7 +12,7 @@ from salejot.celery_app import create_celery_app
 from salejot.config import BaseConfig
 from salejot.errors import create_error_response
 from salejot.extensions import bcrypt, db, login_manager, mail, migrate, socketio
-from salejot.json_provider import JsonProvider
+from salejot.json_body import JsonProvider, JsonRequest
 from salejot.openapi import init_openapi
 from salejot.rate_limits import add_retry_after_header, limiter
 from salejot.routes import account, auth, feedback, health, reset_page
@@ -45,10 +45,12 @@ def create_app(config: Mapping[str, Any]) -> APIFlask:
     app.config.from_object(BaseConfig)
     app.config.update(config)
     app.json = JsonProvider(app)
+    app.request_class = JsonRequest
 
     _init_extensions(app)
     for routes in (auth, reset_page, account, feedback, health):
         app.register_blueprint(routes.blueprint)
+    # APIFlask registers its own handler for HTTPError, which would take precedence.
     app.register_error_handler(HTTPError, create_error_response)
     app.register_error_handler(Exception, create_error_response)
     app.after_request(add_retry_after_header)

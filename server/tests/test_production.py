@@ -201,6 +201,12 @@ def test_websocket_is_closed_before_an_oversized_message_ends(first_url):
             connection.recv()
 
 
+def test_oversized_chunked_body_is_refused(first_url):
+    chunks = iter([b'{"email": "', b"a" * 16 * 1024, b'"}'])
+
+    assert requests.post(f"{first_url}/auth/login", data=chunks).status_code == 413
+
+
 def test_login_works_without_redis(url_without_redis, credentials):
     requests.post(f"{url_without_redis}/auth/signup", json=credentials)
 

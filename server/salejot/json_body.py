@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from flask import Request
 from flask.json.provider import DefaultJSONProvider
 
 
@@ -13,3 +14,11 @@ class JsonProvider(DefaultJSONProvider):
             return super().loads(s, **kwargs)
         except RecursionError as error:
             raise ValueError("JSON is nested too deeply") from error
+
+
+class JsonRequest(Request):
+    """Answers an oversized chunked body with 413. Werkzeug truncates it, so parsing fails."""
+
+    def on_json_loading_failed(self, e: ValueError | None) -> Any:
+        self.stream.read(1)  # Raises RequestEntityTooLarge at the size limit.
+        return super().on_json_loading_failed(e)

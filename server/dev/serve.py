@@ -1,5 +1,7 @@
 """Serves the API on API_PORT, with a Celery worker and an SMTP server in the same process."""
 
+import os
+import signal
 import threading
 
 from celery import Celery
@@ -25,6 +27,12 @@ def start_celery_worker(celery_app: Celery) -> None:
     threading.Thread(target=worker.start, name="celery-worker", daemon=True).start()
 
 
+def install_exit_handlers(_worker: object) -> None:
+    """Exit at once on a stop signal. A graceful exit would wait for every open WebSocket."""
+    for stop_signal in (signal.SIGINT, signal.SIGQUIT, signal.SIGTERM):
+        signal.signal(stop_signal, lambda *_: os._exit(0))
+
+
 class DevServer(BaseApplication):
     """gunicorn, because Werkzeug's server logs an error whenever a WebSocket closes."""
 
@@ -33,9 +41,9 @@ class DevServer(BaseApplication):
             "bind": f"{LOOPBACK_HOST}:{get_api_port()}",
             "workers": 1,
             "worker_class": "gthread",
-            # Each open WebSocket occupies a thread and would delay a graceful shutdown.
+            # Each open WebSocket occupies a thread.
             "threads": 200,
-            "graceful_timeout": 1,
+            "post_worker_init": install_exit_handlers,
             # Its default path is shared, and several servers may run at once.
             "control_socket_disable": True,
         }

@@ -1,14 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { JournalDatabase } from '../../src/db/schema';
 import { renderApp, type RenderAppOptions } from './renderApp';
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
+import { pressButton } from './userActions';
 
 export async function addItem(
   description: string,

@@ -5,13 +5,12 @@ import {
 } from '../../../dev/sampleData/receiptFactories';
 import {
   addItem,
-  fillField,
   openPreview,
-  pressButton,
   renderNewReceipt,
   renderReceiptScreen,
 } from '../../../dev/testing/receiptSteps';
 import { pickDate } from '../../../dev/testing/testViews';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 
 function listEntries(app) {
   return app.database

@@ -5,13 +5,12 @@ import {
   exhaustQuota,
 } from '../../../dev/sampleData/receiptFactories';
 import {
-  fillField,
   openPreview,
-  pressButton,
   renderNewReceipt,
   renderReceiptScreen,
 } from '../../../dev/testing/receiptSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 import { PaywallScreen } from '../billing/PaywallScreen';
 
 function renderDraft(options) {

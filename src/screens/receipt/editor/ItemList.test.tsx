@@ -5,11 +5,10 @@ import {
 } from '../../../../dev/sampleData/receiptFactories';
 import {
   addItem,
-  fillField,
-  pressButton,
   renderNewReceipt,
   renderReceiptScreen,
 } from '../../../../dev/testing/receiptSteps';
+import { fillField, pressButton } from '../../../../dev/testing/userActions';
 
 function renderItems(items) {
   return renderReceiptScreen('ReceiptEditor', database =>

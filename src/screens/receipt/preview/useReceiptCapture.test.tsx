@@ -1,10 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createDraftReceipt } from '../../../../dev/sampleData/receiptFactories';
 import { PIXEL_PNG_BASE64 } from '../../../../dev/standIns/images';
-import {
-  pressButton,
-  renderReceiptScreen,
-} from '../../../../dev/testing/receiptSteps';
+import { renderReceiptScreen } from '../../../../dev/testing/receiptSteps';
+import { pressButton } from '../../../../dev/testing/userActions';
 
 const logo = { id: 'logo', width: 1, height: 1, pngBase64: PIXEL_PNG_BASE64 };
 

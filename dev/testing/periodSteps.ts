@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton, selectOption } from './userActions';
 
 export function findPeriodPicker(periodName: string) {
   return screen.findByRole('button', { name: `Period: ${periodName}` });
@@ -6,10 +7,6 @@ export function findPeriodPicker(periodName: string) {
 
 /** Picks an option in the period sheet of the screen in front. */
 export async function pressPeriodOption(periodName: string) {
-  await userEvent.press(
-    await screen.findByRole('button', { name: /^Period: / }),
-  );
-  await userEvent.press(
-    await screen.findByRole('radio', { name: new RegExp(`^${periodName}`) }),
-  );
+  await pressButton(/^Period: /);
+  await selectOption(new RegExp(`^${periodName}`));
 }

@@ -1,4 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { DateRange } from '../../src/domain/localDate';
+import type { Phone } from '../support/phone';
 
 type FigureLabel = 'Money in' | 'Money out' | 'Profit' | 'Loss';
 
@@ -52,4 +54,24 @@ export async function selectPeriod(page: Page, periodName: string) {
     .getByRole('radio', { name: periodName })
     .click();
   await expectPeriod(page, periodName);
+}
+
+export async function selectCustomRange(phone: Phone, range: DateRange) {
+  const { page } = phone;
+  const picker = page.getByRole('button', { name: /^Period: / });
+  const previousText = await picker.textContent();
+  await picker.click();
+  await page.getByRole('radio', { name: 'Custom range' }).click();
+  await page.getByRole('button', { name: /^From: / }).click();
+  await phone.pickDate(range.start);
+  await page.getByRole('button', { name: /^To: / }).click();
+  await phone.pickDate(range.end);
+  await page.getByRole('button', { name: 'Use these dates' }).click();
+  await expect(picker).not.toHaveText(previousText!);
+}
+
+export async function scrollToCenter(locator: Locator) {
+  await locator.evaluate(element =>
+    element.scrollIntoView({ block: 'center' }),
+  );
 }

@@ -1,7 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { buildEntry, TEST_NOW } from '../../../dev/sampleData/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import { createEntry } from '../../db/entries/entries';
 
 const SALE_AND_COST = [
@@ -108,7 +109,7 @@ describe('empty states', () => {
   it('opens Add entry on money out from Add a cost', async () => {
     await renderApp();
 
-    await userEvent.press(await findButton('Add a cost'));
+    await pressButton('Add a cost');
 
     expect(
       await screen.findByRole('radio', { name: 'Money out' }),
@@ -122,7 +123,7 @@ describe('navigation', () => {
       entries: [...SALE_AND_COST, { type: 'out', date: '2027-02-01' }],
     });
 
-    await userEvent.press(await findButton(/^Money out, \$30.50/));
+    await pressButton(/^Money out, \$30.50/);
 
     expect(await screen.findByText('1 entry')).toBeOnTheScreen();
   });
@@ -131,7 +132,7 @@ describe('navigation', () => {
     const titles = ['Rice', 'rice ', 'RICE', 'Rice cakes'];
     await renderApp({ entries: titles.map(title => ({ title })) });
 
-    await userEvent.press(await findButton('RICE, $30.00, 75%'));
+    await pressButton('RICE, $30.00, 75%');
 
     expect(await screen.findByText('3 entries')).toBeOnTheScreen();
   });
@@ -139,8 +140,8 @@ describe('navigation', () => {
   it('logs a repeat sale with a Log again chip and Save', async () => {
     await renderApp({ entries: SALE_AND_COST });
 
-    await userEvent.press(await findButton('Log again, +$100.00, Cake'));
-    await userEvent.press(await findButton('Save'));
+    await pressButton('Log again, +$100.00, Cake');
+    await pressButton('Save');
 
     expect(
       await screen.findByLabelText('Cake, $200.00, 100%', {

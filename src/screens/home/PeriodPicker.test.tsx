@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   findPeriodPicker,
   pressPeriodOption,
 } from '../../../dev/testing/periodSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pickDate } from '../../../dev/testing/testViews';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const NEW_MONTH_BANNER = /^Nothing logged in \w+ yet/;
 const FEBRUARY_SALE = { date: '2027-02-10', amountMinor: 700 };
@@ -22,11 +23,9 @@ describe('period selection', () => {
     await renderApp({ entries: [FEBRUARY_SALE, { amountMinor: 1000 }] });
 
     await pressPeriodOption('Custom range');
-    await userEvent.press(screen.getByRole('button', { name: /^From/ }));
+    await pressButton(/^From/);
     await pickDate('2027-02-10');
-    await userEvent.press(
-      screen.getByRole('button', { name: 'Use these dates' }),
-    );
+    await pressButton('Use these dates');
 
     expect(await screen.findByLabelText('Profit, $17.00')).toBeOnTheScreen();
   });
@@ -85,9 +84,7 @@ describe('new-month rule', () => {
       switches: { now: '2027-01-01T08:00' },
     });
 
-    await userEvent.press(
-      await screen.findByRole('button', { name: 'See last month' }),
-    );
+    await pressButton('See last month');
 
     expect(await screen.findByLabelText('Profit, $7.00')).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import { LIGHT_THEME } from '../../styles/themes';
 
 const BANNER_TEXT = "Couldn't update your figures";
@@ -50,7 +51,7 @@ it('clears the stale state after a successful Retry', async () => {
   const app = await renderStaleHome();
   app.setSwitches({ databaseAggregate: 'succeed' });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   await screen.findByText('Top sources');
   expect(screen.queryByText(BANNER_TEXT)).toBeNull();
@@ -58,12 +59,10 @@ it('clears the stale state after a successful Retry', async () => {
 
 it('marks the earlier totals stale when the refresh after a write fails', async () => {
   const app = await renderApp({ entries: [{ amountMinor: 1000 }] });
-  await userEvent.press(
-    await screen.findByRole('button', { name: /^Log again/ }),
-  );
+  await pressButton(/^Log again/);
   app.setSwitches({ databaseAggregate: 'fail' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(
     await screen.findByLabelText('Money in, $10.00, last updated 9:41 AM', {

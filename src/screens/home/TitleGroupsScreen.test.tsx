@@ -1,15 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildEntries } from '../../../dev/sampleData/factories';
 import { pressPeriodOption } from '../../../dev/testing/periodSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 
 async function openSources(groupCount: number) {
   const app = await renderApp({
     entries: buildEntries(groupCount, index => ({ title: `Item ${index}` })),
   });
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'See all sources' }),
-  );
+  await pressButton('See all sources');
   await screen.findByText(/^from [\d,]+ sources$/);
   return app;
 }
@@ -33,7 +32,7 @@ it('mounts only a window of thousands of groups', async () => {
 it('pops to Activity when a group is pressed', async () => {
   await openSources(5);
 
-  await userEvent.press(await screen.findByRole('button', { name: /^Item 4/ }));
+  await pressButton(/^Item 4/);
 
   expect(await screen.findByText('1 entry')).toBeOnTheScreen();
   expect(

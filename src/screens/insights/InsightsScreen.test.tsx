@@ -5,6 +5,7 @@ import {
   renderApp,
   type RenderAppOptions,
 } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 
 /** On 31 March, these entries produce every kind of insight. */
 const FULL_MONTH: RenderAppOptions = {
@@ -114,7 +115,7 @@ describe('states', () => {
     await screen.findByText("Couldn't update your insights");
     app.setSwitches({ databaseAggregate: 'succeed' });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText('Top source')).toBeOnTheScreen();
   });

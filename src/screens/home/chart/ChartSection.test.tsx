@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton, selectOption } from '../../../../dev/testing/userActions';
 
 const ENTRIES = [
   { date: '2027-03-08', amountMinor: 161_200 },
@@ -24,9 +25,7 @@ it('describes every bucket in text', async () => {
 it('shows the exact figures of a pressed bucket', async () => {
   await renderApp({ entries: ENTRIES });
 
-  await userEvent.press(
-    await screen.findByRole('radio', { name: /^Mar 7–13/ }),
-  );
+  await selectOption(/^Mar 7–13/);
 
   expect(screen.getByText('In $1,612.00')).toBeOnTheScreen();
   expect(screen.getByText('Out $538.01')).toBeOnTheScreen();
@@ -35,9 +34,7 @@ it('shows the exact figures of a pressed bucket', async () => {
 it('opens the entries of the selected bucket', async () => {
   await renderApp({ entries: ENTRIES });
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'See entries for Mar 21–27' }),
-  );
+  await pressButton('See entries for Mar 21–27');
 
   expect(await screen.findByText('1 entry')).toBeOnTheScreen();
 });

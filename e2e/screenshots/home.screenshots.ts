@@ -19,6 +19,9 @@ test('home', async ({ page, openApp, captureScreen }) => {
   await captureScreen('home-period-sheet');
   await page.keyboard.press('Escape');
 
+  await selectPeriod(page, 'Today');
+  await captureScreen('home-today');
+
   await selectPeriod(page, 'This week');
   await scrollToCenter(page.getByText('Top sources'));
   await captureScreen('home-week');

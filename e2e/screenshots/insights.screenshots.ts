@@ -9,7 +9,7 @@ test('insights', async ({ page, openApp, captureScreen }) => {
   await captureScreen('insights');
 
   await selectPeriod(page, 'Last month');
-  await scrollToCenter(page.getByText('What you keep'));
+  await scrollToCenter(page.getByText('Strongest weekday'));
   await captureScreen('insights-scrolled');
 });
 

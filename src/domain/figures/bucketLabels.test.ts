@@ -1,5 +1,5 @@
 import { createDateFormatter } from '../dateFormat';
-import { getBucketLabels, getParentLabel } from './bucketLabels';
+import { getBucketLabels, getParentLabels } from './bucketLabels';
 import { createChartSeries } from './chartBuckets';
 
 const { formatDate } = createDateFormatter({
@@ -15,7 +15,7 @@ function listParentLabels(start: string, end: string) {
     { today: end, weekStartsOn: 1 },
   );
   return series.buckets.map(bucket =>
-    getParentLabel(series, bucket, formatDate),
+    getParentLabels(series, bucket, formatDate),
   );
 }
 
@@ -44,9 +44,9 @@ it('gives the weeks of one month no parent label', () => {
 
 it('marks the first month of each year in a range across years', () => {
   expect(listParentLabels('2026-11-01', '2027-02-28')).toEqual([
-    { text: '2026', isFirst: true },
-    { text: '2026', isFirst: false },
-    { text: '2027', isFirst: true },
-    { text: '2027', isFirst: false },
+    { label: '2026', shortLabel: '’26', isFirst: true },
+    { label: '2026', shortLabel: '’26', isFirst: false },
+    { label: '2027', shortLabel: '’27', isFirst: true },
+    { label: '2027', shortLabel: '’27', isFirst: false },
   ]);
 });

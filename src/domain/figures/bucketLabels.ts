@@ -10,8 +10,7 @@ interface BucketLabels {
   shortLabel: string;
 }
 
-interface ParentLabel {
-  text: string;
+interface ParentLabels extends BucketLabels {
   /** True for the first bucket of that month or year. */
   isFirst: boolean;
 }
@@ -40,24 +39,28 @@ export function getBucketLabels(
  * Names the month of a day or week bucket, or the year of a month bucket.
  * Returns null if every bucket of `series` starts in the same one.
  */
-export function getParentLabel(
+export function getParentLabels(
   { unit, buckets }: ChartSeries,
   bucket: ChartBucket,
   formatDate: FormatDate,
-): ParentLabel | null {
+): ParentLabels | null {
   function formatParent({ range: { start } }: ChartBucket): string {
     return unit === 'month' ? start.slice(0, 4) : formatDate(start, 'month');
   }
-  const text = formatParent(bucket);
+  const label = formatParent(bucket);
   function hasSameParent(other: ChartBucket | undefined): boolean {
-    return other !== undefined && formatParent(other) === text;
+    return other !== undefined && formatParent(other) === label;
   }
 
   if (hasSameParent(buckets[0]) && hasSameParent(buckets.at(-1))) {
     return null;
   }
   const previousBucket = buckets[buckets.indexOf(bucket) - 1];
-  return { text, isFirst: !hasSameParent(previousBucket) };
+  return {
+    label,
+    shortLabel: unit === 'month' ? `’${label.slice(2)}` : label,
+    isFirst: !hasSameParent(previousBucket),
+  };
 }
 
 function formatDay(date: LocalDate): string {

@@ -11,6 +11,10 @@ describe('calculatePercentChange', () => {
     expect(calculatePercentChange(BigInt(value), BigInt(base))).toBe(expected);
   });
 
+  it('returns null for a rise above 999 percent', () => {
+    expect(calculatePercentChange(1100n, 100n)).toBeNull();
+  });
+
   it.each([0, -100])('returns null on a base of %i', base => {
     expect(calculatePercentChange(100n, BigInt(base))).toBeNull();
   });

@@ -1,3 +1,5 @@
+const MAX_PERCENT_CHANGE = 999;
+
 /** Returns `part / whole` as a float, for drawing only. A `whole` of 0 gives 0. */
 export function calculateFraction(part: bigint, whole: bigint): number {
   return whole === 0n ? 0 : Number(part) / Number(whole);
@@ -9,12 +11,19 @@ export function divideRounded(dividend: bigint, divisor: bigint): bigint {
   return (2n * dividend + signedDivisor) / (2n * divisor);
 }
 
-/** Returns the change in whole percent, or null on a `base` of zero or less. */
+/**
+ * Returns the change in whole percent. Returns null if `base` is zero or less,
+ * or so small that the change exceeds `MAX_PERCENT_CHANGE`.
+ */
 export function calculatePercentChange(
   value: bigint,
   base: bigint,
 ): number | null {
-  return base > 0n ? Number(divideRounded(100n * (value - base), base)) : null;
+  if (base <= 0n) {
+    return null;
+  }
+  const percent = Number(divideRounded(100n * (value - base), base));
+  return percent <= MAX_PERCENT_CHANGE ? percent : null;
 }
 
 /** Formats a positive `part` of `whole`, never rounding it to none or to all. */

@@ -2,6 +2,10 @@ import { type ReactNode, useMemo } from 'react';
 import { ThemeContext, useTheme } from '../../styles/ThemeContext';
 import type { Theme } from '../../styles/themes';
 
+/** Hexadecimal alpha suffixes that keep the two greyed bar series distinct. */
+const LIGHT_FILL_ALPHA = '66';
+const STRONG_FILL_ALPHA = 'B3';
+
 interface StaleThemeProps {
   isStale: boolean;
   children: ReactNode;
@@ -30,8 +34,8 @@ function createGreyTheme(theme: Theme): Theme {
       moneyInBackground: surfaceMuted,
       dangerBackground: surfaceMuted,
       infoBackground: surfaceMuted,
-      moneyInFill: controlOutline,
-      moneyOutFill: textSecondary,
+      moneyInFill: controlOutline + LIGHT_FILL_ALPHA,
+      moneyOutFill: controlOutline + STRONG_FILL_ALPHA,
     },
   };
 }

@@ -12,7 +12,6 @@ import type { EntryType } from '../../domain/entry';
 import type { Overview } from '../../domain/figures/overview';
 import { calculatePercentChange } from '../../domain/figures/ratios';
 import { getTypeTotal } from '../../domain/figures/typeTotals';
-import { useLocale } from '../../hooks/locale/useLocale';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { spacing } from '../../styles/metrics';
 import { ENTRY_TYPE_STYLES } from './entryTypeStyles';
@@ -76,7 +75,6 @@ function usePercentChangeText(
   overview: Overview,
 ): { badge: string; description: string } | null {
   const { t } = useTranslation();
-  const { formatCount } = useLocale();
   if (overview.status !== 'current' || !overview.figures.comparison) {
     return null;
   }
@@ -89,7 +87,7 @@ function usePercentChangeText(
     return null;
   }
   const direction = change > 0 ? 'up' : 'down';
-  const percent = formatCount(Math.abs(change));
+  const percent = Math.abs(change);
   return {
     badge: t(`home.percentChange.${direction}.badge`, { percent }),
     description: t(`home.percentChange.${direction}.description`, { percent }),

@@ -20,18 +20,18 @@ export interface ComparisonBar {
 
 interface ComparisonBarsProps {
   bars: readonly ComparisonBar[];
+  /** The amount that fills a bar. Defaults to the largest one. */
+  maxMinor?: bigint;
   isOnInverseSurface?: boolean;
 }
 
 /** Labelled amounts on one scale. A negative amount is drawn by its size. */
 export function ComparisonBars({
   bars,
+  maxMinor = findMaxAmount(bars.map(bar => getAbsoluteAmount(bar.amountMinor))),
   isOnInverseSurface = false,
 }: ComparisonBarsProps): ReactNode {
   const { formatMoney } = useMoney();
-  const maxMinor = findMaxAmount(
-    bars.map(bar => getAbsoluteAmount(bar.amountMinor)),
-  );
   return (
     <View style={styles.bars}>
       {bars.map(({ label, amountMinor, color }) => (

@@ -46,7 +46,10 @@ export function MarginCard({
           components={createSentenceElements()}
         />
       }>
-      <ComparisonBars bars={bars} />
+      <ComparisonBars
+        bars={bars}
+        maxMinor={isLoss ? totals.outMinor : totals.inMinor}
+      />
     </InsightCard>
   );
 }

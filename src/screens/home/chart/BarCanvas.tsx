@@ -18,7 +18,8 @@ import { PLOT_HEIGHT } from './chartMetrics';
 
 const GRID_LINE_OFFSETS = [0, PLOT_HEIGHT / 2, PLOT_HEIGHT - 1];
 const BASELINE = { x: 0, y: PLOT_HEIGHT };
-const MAX_BAR_WIDTH = 16;
+const BAR_TO_BUCKET_WIDTH_RATIO = 0.3;
+const MAX_BAR_WIDTH = 28;
 /** Keeps a small amount visible beside a much larger one. */
 const MIN_BAR_HEIGHT = 3;
 
@@ -43,7 +44,10 @@ export const BarCanvas = memo(function BarCanvasView({
     { translateX: -scrollOffset.get() },
     { scaleY: growth.get() },
   ]);
-  const barWidth = Math.min(MAX_BAR_WIDTH, bucketWidth * 0.32);
+  const barWidth = Math.min(
+    MAX_BAR_WIDTH,
+    bucketWidth * BAR_TO_BUCKET_WIDTH_RATIO,
+  );
   const barGap = barWidth / 5;
   const barRadius = barWidth / 3;
 

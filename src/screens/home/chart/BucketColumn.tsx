@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
 import {
   getBucketLabels,
-  getParentLabel,
+  getParentLabels,
 } from '../../../domain/figures/bucketLabels';
 import type {
   BucketUnit,
@@ -48,8 +48,9 @@ export function BucketColumn({
   const { formatMoney } = useMoney();
   const { unit } = series;
   const formatBucketTitle = useBucketTitleFormat(unit);
-  const { label, shortLabel } = getBucketLabels(unit, bucket.range, formatDate);
-  const parentLabel = getParentLabel(series, bucket, formatDate);
+  const labels = getBucketLabels(unit, bucket.range, formatDate);
+  const parentLabels = getParentLabels(series, bucket, formatDate);
+  const labelKey = bucketWidth < LABEL_WIDTHS[unit] ? 'shortLabel' : 'label';
 
   return (
     <AppPressable
@@ -69,11 +70,9 @@ export function BucketColumn({
         ]}
       />
       <View style={styles.labels}>
-        <AxisText isSelected={isSelected}>
-          {bucketWidth < LABEL_WIDTHS[unit] ? shortLabel : label}
-        </AxisText>
-        {parentLabel && (parentLabel.isFirst || isScrollable) && (
-          <AxisText>{parentLabel.text}</AxisText>
+        <AxisText isSelected={isSelected}>{labels[labelKey]}</AxisText>
+        {parentLabels && (parentLabels.isFirst || isScrollable) && (
+          <AxisText>{parentLabels[labelKey]}</AxisText>
         )}
       </View>
     </AppPressable>
@@ -87,7 +86,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: spacing.sm,
     opacity: 0.7,
   },
-  // Wider than a narrow column, so that a year overflows it without wrapping.
+  // Wider than a narrow column, so that a label overflows it without wrapping.
   labels: {
     width: 44,
     alignSelf: 'center',

@@ -36,7 +36,6 @@ export const test = base.extend<Fixtures>({
     { auto: true },
   ],
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a pattern.
   credentials: ({}, provide) => provide(buildCredentials()),
 
   openApp: ({ page, request, credentials }, provide) =>

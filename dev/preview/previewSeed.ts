@@ -6,7 +6,6 @@ import {
 } from '../sampleData/demoJournal';
 import type { JournalSeed } from '../sampleData/seedJournal';
 import { drawImageBase64 } from './canvas';
-import { ICON_FONT_FAMILY } from './phone/fonts';
 
 type LogoSize = Pick<Logo, 'width' | 'height'>;
 
@@ -49,7 +48,7 @@ function drawLogo({ width, height }: LogoSize): Logo {
     context.roundRect(0, 0, width, height, shortSideLength / 4);
     context.fill();
     context.fillStyle = '#6E4A00';
-    context.font = `${shortSideLength / 2}px ${ICON_FONT_FAMILY}`;
+    context.font = `${shortSideLength / 2}px FontAwesome6Free-Solid`;
     context.textAlign = 'center';
     context.textBaseline = 'middle';
     context.fillText(WHEAT_GLYPH, width / 2, height / 2);

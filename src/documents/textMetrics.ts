@@ -18,8 +18,10 @@ const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
   [/[ .,:;!'fijlrtI]/, 0.36],
   [/[@%MWmwÆŒæœЖМФШЩЫЮжфшщю]/, 1.05],
   [/[a-z\d]/, 0.63],
-  // The rest of Latin, and Greek, Cyrillic, Hebrew and Arabic.
-  [/[ -\u06ff]/, 0.8],
+  // Vowel signs and accents.
+  [/\p{M}/u, 0.5],
+  // The rest of Latin, the scripts from Greek to Bengali, and Thai.
+  [/[ -\u09ff\u0e00-\u0e7f\u1e00-\u1eff]/, 0.8],
   // Chinese, Japanese and Korean.
   [/[\u2e80-\ud7af]/, 1.05],
 ];

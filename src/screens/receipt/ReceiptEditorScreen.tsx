@@ -3,8 +3,7 @@ import { useSale } from '../../hooks/receipt/useSale';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ReceiptForm } from './editor/ReceiptForm';
 import { ReceiptFallback } from './ReceiptFallback';
-
-const SHIMMER_HEIGHTS = [78, 82, 78, 78, 78];
+import { EditorShimmer } from './ReceiptShimmers';
 
 export function ReceiptEditorScreen({
   route,
@@ -15,6 +14,6 @@ export function ReceiptEditorScreen({
   return entryId === undefined || saleQuery.data ? (
     <ReceiptForm initialSale={saleQuery.data ?? null} />
   ) : (
-    <ReceiptFallback query={saleQuery} shimmerHeights={SHIMMER_HEIGHTS} />
+    <ReceiptFallback query={saleQuery} shimmer={<EditorShimmer />} />
   );
 }

@@ -5,28 +5,22 @@ import { Card } from '../../components/Card';
 import { BackHeader } from '../../components/layout/BackHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { LoadError } from '../../components/LoadError';
-import { Shimmer } from '../../components/Shimmer';
 import { StateMessage } from '../../components/StateMessage';
-import { radius } from '../../styles/metrics';
 
 interface ReceiptFallbackProps {
   query: UseQueryResult;
-  /** The heights of the blocks that stand for the content while it loads. */
-  shimmerHeights: readonly number[];
+  shimmer: ReactNode;
 }
 
 /** Replaces a receipt screen while `query` loads, fails or finds no sale. */
 export function ReceiptFallback({
   query,
-  shimmerHeights,
+  shimmer,
 }: ReceiptFallbackProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollScreen header={<BackHeader title={t('receipt.preview.title')} />}>
-      {query.isPending &&
-        shimmerHeights.map((height, index) => (
-          <Shimmer key={index} height={height} borderRadius={radius.card} />
-        ))}
+      {query.isPending && shimmer}
       {query.isError && (
         <LoadError title={t('receipt.loadFailed')} onRetry={query.refetch} />
       )}

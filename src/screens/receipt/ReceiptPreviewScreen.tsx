@@ -14,9 +14,8 @@ import { ReceiptView } from './preview/ReceiptView';
 import { ShareActions } from './preview/ShareActions';
 import { useReceiptCapture } from './preview/useReceiptCapture';
 import { ReceiptFallback } from './ReceiptFallback';
+import { PreviewShimmer } from './ReceiptShimmers';
 import { useEditorRemoval, useReceiptNavigation } from './useReceiptNavigation';
-
-const SHIMMER_HEIGHTS = [400];
 
 export function ReceiptPreviewScreen({
   route,
@@ -30,7 +29,7 @@ export function ReceiptPreviewScreen({
   useEditorRemoval(receipt?.isDraft === false);
 
   if (!receipt) {
-    return <ReceiptFallback query={query} shimmerHeights={SHIMMER_HEIGHTS} />;
+    return <ReceiptFallback query={query} shimmer={<PreviewShimmer />} />;
   }
   return (
     <ScrollScreen

@@ -25,8 +25,9 @@ import { spacing } from '../../../styles/metrics';
 import { describeItemErrors } from './errorMessages';
 import { ItemSuggestions } from './ItemSuggestions';
 
-const QUANTITY_WIDTH = 76;
-const MIN_PRICE_WIDTH = 96;
+const QUANTITY_TEXT_WIDTH = 44;
+const MIN_PRICE_TEXT_WIDTH = 64;
+const FIELD_PADDING = 2 * spacing.lg;
 
 interface ItemFieldsProps {
   /** Counts from 1. */
@@ -107,7 +108,7 @@ export function ItemFields({
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => priceRef.current?.focus()}
-          style={{ width: QUANTITY_WIDTH * fontScale }}
+          style={{ width: QUANTITY_TEXT_WIDTH * fontScale + FIELD_PADDING }}
         />
         <Icon name="xmark" size={11} color="textSecondary" />
         <TextField
@@ -117,7 +118,10 @@ export function ItemFields({
           placeholder={t('receipt.item.unitPricePlaceholder')}
           inputMode="decimal"
           returnKeyType="done"
-          style={[styles.price, { flexBasis: MIN_PRICE_WIDTH * fontScale }]}
+          style={[
+            styles.price,
+            { flexBasis: MIN_PRICE_TEXT_WIDTH * fontScale + FIELD_PADDING },
+          ]}
         />
         <AppText variant="bodyStrong" align="right" style={styles.total}>
           {formatMoney(totalMinor)}

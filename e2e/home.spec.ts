@@ -13,6 +13,14 @@ function getBucket(page: Page, name: string) {
   return page.getByRole('radio', { name: `${name}: money in` });
 }
 
+/** Stops at offset 1: react-native-web's list ignores a single jump to 0. */
+async function scrollChartToStart(page: Page) {
+  const chart = page.getByRole('radiogroup', { name: 'In and out' });
+  await chart.evaluate(element => {
+    element.firstElementChild!.scrollLeft = 1;
+  });
+}
+
 /** Counts the pixel rows of `bucket` that contain the `#RRGGBB` `color`. */
 async function measureBarHeight(bucket: Locator, color: string) {
   const pngBytes = [...(await bucket.screenshot())];
@@ -72,8 +80,7 @@ test('draws both ends of a range of decades as it scrolls', async ({
     .poll(() => measureBarHeight(lastBucket, moneyInFill))
     .toBeCloseTo(PLOT_HEIGHT, -1);
 
-  await lastBucket.hover();
-  await page.mouse.wheel(-100_000, 0);
+  await scrollChartToStart(page);
 
   await expect
     .poll(() => measureBarHeight(firstBucket, moneyInFill))

@@ -26,13 +26,17 @@ function pressButton(page, name) {
 async function pickFile(page, content, name = 'Cash book 2027.csv') {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, /^Choose (a|another) file$/);
-  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await (
+    await fileChooser
+  ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
 test('CSV export', async ({ page, openApp, captureScreen }) => {
   const phone = await openApp({ hasDemoData: true });
   await phone.navigate('CsvExport');
-  await page.getByRole('button', { name: 'Share CSV file', disabled: false }).waitFor();
+  await page
+    .getByRole('button', { name: 'Share CSV file', disabled: false })
+    .waitFor();
   await captureScreen('csv-export');
 
   await phone.setSwitches({ fileWrite: 'hang' });
@@ -106,9 +110,15 @@ test('CSV import questions', async ({ page, openApp, captureScreen }) => {
   }
 });
 
-test('CSV import with refused rows and matches', async ({ page, openApp, captureScreen }) => {
+test('CSV import with refused rows and matches', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
   const phone = await openApp({
-    entries: [{ title: 'Rent', type: 'out', amountMinor: 65000, date: '2027-02-01' }],
+    entries: [
+      { title: 'Rent', type: 'out', amountMinor: 65000, date: '2027-02-01' },
+    ],
   });
   await phone.navigate('CsvImport');
   await pickFile(page, CASH_BOOK + FAULTY_ROWS);
@@ -121,10 +131,18 @@ test('CSV import with refused rows and matches', async ({ page, openApp, capture
   await captureScreen('csv-import-row-errors-sheet');
 });
 
-test('CSV import of the longest values', async ({ page, openApp, captureScreen }) => {
+test('CSV import of the longest values', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
   const phone = await openApp();
   await phone.navigate('CsvImport');
-  await pickFile(page, LONGEST_VALUES, 'transactions_export_2027_01_01_to_2027_03_24_final.csv');
+  await pickFile(
+    page,
+    LONGEST_VALUES,
+    'transactions_export_2027_01_01_to_2027_03_24_final.csv',
+  );
   await page.getByText('What will be added').waitFor();
   await captureScreen('csv-import-long');
   await page.getByText('Three-tier').scrollIntoViewIfNeeded();

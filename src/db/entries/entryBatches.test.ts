@@ -24,10 +24,10 @@ test('visits each entry once when a date spans several batches', async () => {
   expect(await listVisitedEntries(entries)).toMatchObject(entries);
 });
 
-test('reads in index order, without a sort', async () => {
+test('seeks to the cursor and reads in index order', async () => {
   const plan = await getQueryPlan(await createTestDatabase(), database =>
     visitEntryBatches(database, RANGE, jest.fn()),
   );
-  expect(plan).toContain('entry_activity_index');
+  expect(plan).toContain('entry_activity_index (date=? AND sequence_number>?)');
   expect(plan).not.toContain('TEMP B-TREE');
 });

@@ -1,8 +1,12 @@
-import { sql, type SqlBool } from 'kysely';
 import type { Entry } from '../../domain/entry';
-import type { DateRange } from '../../domain/localDate';
+import type { DateRange, LocalDate } from '../../domain/localDate';
 import type { JournalDatabase } from '../schema';
 import { ENTRY_COLUMNS, IS_NOT_DELETED } from './expressions';
+
+interface Cursor {
+  date: LocalDate;
+  sequenceNumber: number;
+}
 
 const BATCH_SIZE = 1000;
 
@@ -12,25 +16,39 @@ export async function visitEntryBatches(
   range: DateRange,
   visitBatch: (entries: Entry[]) => Promise<void>,
 ): Promise<void> {
-  let cursor = { date: range.start, sequenceNumber: 0 };
-  for (;;) {
-    const rows = await database
-      .selectFrom('entry')
-      .select([...ENTRY_COLUMNS, 'entry.sequence_number as sequenceNumber'])
-      .where(IS_NOT_DELETED)
-      .where(
-        sql<SqlBool>`(entry.date, entry.sequence_number) > (${cursor.date}, ${cursor.sequenceNumber})`,
-      )
-      .where('entry.date', '<=', range.end)
-      .orderBy('entry.date')
-      .orderBy('entry.sequence_number')
-      .limit(BATCH_SIZE)
-      .execute();
-    const lastRow = rows.at(-1);
-    if (lastRow === undefined) {
-      return;
+  let cursor: Cursor | undefined = { date: range.start, sequenceNumber: 0 };
+  while (cursor && cursor.date <= range.end) {
+    const entries = await listEntriesAfter(database, cursor, range.end);
+    if (entries.length > 0) {
+      await visitBatch(entries);
     }
-    await visitBatch(rows);
-    cursor = lastRow;
+    cursor = entries[BATCH_SIZE - 1];
   }
+}
+
+/**
+ * A row-value comparison that includes the rowid seeks by date only, and would
+ * scan a date's earlier entries again for each batch. The union seeks by both.
+ */
+function listEntriesAfter(
+  database: JournalDatabase,
+  cursor: Cursor,
+  endDate: LocalDate,
+): Promise<(Entry & Cursor)[]> {
+  const entries = database
+    .selectFrom('entry')
+    .select([...ENTRY_COLUMNS, 'entry.sequence_number as sequenceNumber'])
+    .where(IS_NOT_DELETED);
+  return entries
+    .where('entry.date', '=', cursor.date)
+    .where('entry.sequence_number', '>', cursor.sequenceNumber)
+    .unionAll(
+      entries
+        .where('entry.date', '>', cursor.date)
+        .where('entry.date', '<=', endDate),
+    )
+    .orderBy('date')
+    .orderBy('sequenceNumber')
+    .limit(BATCH_SIZE)
+    .execute();
 }

@@ -156,6 +156,11 @@ describe('refused files', () => {
     ['NUL', [...SHEET].join('\0'), { code: 'notUtf8' }],
     ['no content', '\ufeff\n', { code: 'noRows' }],
     ['only a header', HEADER, { code: 'noRows' }],
+    [
+      'over 300,000 records',
+      HEADER + '\nx'.repeat(300_000),
+      { code: 'tooManyRows' },
+    ],
     ['prose', 'Dear customer,\nthank you.', { code: 'noTable' }],
     [
       'an unclosed quote',

@@ -16,7 +16,13 @@ export interface CsvDialect {
 
 export const CHUNK_LENGTH = 32 * 1024;
 
-/** Splits `text` into records, one chunk a step. Omits blank records. */
+/** Bounds the memory for a file of very short records. */
+export const MAX_RECORD_COUNT = 300_000;
+
+/**
+ * Splits `text` into records, one chunk a step. Omits blank records, and stops
+ * early once there are more than `MAX_RECORD_COUNT`.
+ */
 export function* readRecords(
   text: string,
   dialect: CsvDialect,
@@ -25,7 +31,7 @@ export function* readRecords(
   let remainder = '';
   let lineNumber = 1;
   let offset = 0;
-  while (offset < text.length) {
+  while (offset < text.length && records.length <= MAX_RECORD_COUNT) {
     // Growing with `remainder` keeps the time linear for one huge record.
     let end = offset + Math.max(CHUNK_LENGTH, remainder.length);
     if (text[end - 1] === '\r' && text[end] === '\n') {

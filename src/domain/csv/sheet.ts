@@ -1,7 +1,12 @@
 import { type MappingSuggestion, suggestColumnMapping } from './columnMapping';
 import { hasDate, parseDateCell } from './dateCell';
 import { createExcerpt } from './excerpt';
-import { CHUNK_LENGTH, type CsvRecord, readRecords } from './records';
+import {
+  CHUNK_LENGTH,
+  type CsvRecord,
+  MAX_RECORD_COUNT,
+  readRecords,
+} from './records';
 import { runTaskSync, type Task } from './task';
 
 export interface SheetColumn {
@@ -21,7 +26,13 @@ export interface Sheet {
 }
 
 export interface SheetError {
-  code: 'notUtf8' | 'noRows' | 'noTable' | 'malformedQuotes' | 'secondTable';
+  code:
+    | 'notUtf8'
+    | 'noRows'
+    | 'tooManyRows'
+    | 'noTable'
+    | 'malformedQuotes'
+    | 'secondTable';
   lineNumber?: number;
 }
 
@@ -54,6 +65,9 @@ export function* readSheet(text: string): Task<Sheet | { error: SheetError }> {
   const [, ...laterCells] = firstLine?.split(delimiter) ?? [];
   const isPadded = laterCells.every(cell => cell.startsWith(' '));
   const records = yield* readRecords(text, { delimiter, isPadded });
+  if (records.length > MAX_RECORD_COUNT) {
+    return { error: { code: 'tooManyRows' } };
+  }
 
   // An unclosed quote absorbs the lines after it, which would be lost.
   const malformedRecord = records.find(record => record.hasMalformedQuotes);

@@ -18,7 +18,7 @@ export const csv = {
     progress: 'Preparing your file',
     emptyRange: 'There are no entries on these dates. Choose other dates.',
     emptyTitle: 'Nothing to export yet',
-    emptyMessage: 'Log a sale or a cost, then come back for your file.',
+    emptyMessage: 'Log a sale or a cost first.',
     addEntry: 'Add an entry',
     loadFailed: "Couldn't read your entries",
     failed:
@@ -34,10 +34,10 @@ export const csv = {
   },
   pick: {
     title: 'Bring in your sheet',
-    message: 'You check everything before anything is added.',
+    message: 'Nothing is added until you check it.',
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
-    tipsTitle: 'What works',
+    tipsTitle: 'What you need',
     tips: {
       format: {
         title: 'A CSV file',
@@ -49,7 +49,7 @@ export const csv = {
       },
       direction: {
         title: 'Money in and out, your way',
-        subtitle: 'A minus sign, a type column, or a column for each',
+        subtitle: 'A minus, a type column or two columns',
       },
     },
   },
@@ -58,6 +58,11 @@ export const csv = {
       title: 'This file is too large',
       message:
         'The limit is {{maxMegabytes}} MB. Split the sheet, for example by year, and import each part.',
+    },
+    tooManyRows: {
+      title: 'This file has too many rows',
+      message:
+        'The limit is {{maxRowCountText}} rows. Split the sheet, for example by year, and import each part.',
     },
     notUtf8: {
       title: "This isn't a CSV UTF-8 file",
@@ -119,7 +124,7 @@ export const csv = {
   },
   questions: {
     dateOrder: {
-      label: 'Dates',
+      label: 'Date order',
       title: 'Which is the day?',
       message: 'Your answer applies to every date in the sheet.',
       dayFirst: 'Day first',
@@ -131,8 +136,8 @@ export const csv = {
       message: 'This amount can be read in two ways.',
       point: 'Like 1,234.50',
       comma: 'Like 1.234,50',
-      wholeReading: '{{value}} is {{amount}}',
-      fractionReading: '{{value}} is less than {{amount}}',
+      exactReading: '{{value}} is {{amount}}',
+      roundedReading: '{{value}} is about {{amount}}',
     },
     unsigned: {
       label: 'All amounts',
@@ -196,7 +201,8 @@ export const csv = {
     sample: 'How they will look',
     sampleRest: 'And {{countText}} more.',
     reading: 'How your sheet is read',
-    unusedColumns: 'Not imported: {{names}}.',
+    column: 'From “{{name}}”',
+    unusedColumns: 'Columns not imported: {{names}}.',
   },
   reasons: {
     amount: {
@@ -224,7 +230,7 @@ export const csv = {
     datedTotal: "It looks like a total. If it isn't, give it another title.",
     duplicateId:
       "It repeats another row's Salejot ID. For a new entry, empty that cell.",
-    heading: "It's a heading, or above the column names.",
+    heading: "It's a heading or above the table.",
     total: "It's a total or a balance.",
     excluded: 'You chose to leave these out.',
   },

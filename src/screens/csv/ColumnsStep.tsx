@@ -14,7 +14,7 @@ import type { Sheet } from '../../domain/csv/sheet';
 import type { ImportDraft } from '../../workflows/csv/importSteps';
 import { StepHeading } from './StepHeading';
 import { type StepProps, StepScreen } from './StepScreen';
-import { useColumnNames } from './useColumnNames';
+import { useColumnOptions } from './useColumnOptions';
 
 const ROLE_GROUPS = [
   { name: 'entry', roles: ['date', 'title', 'note'] },
@@ -90,21 +90,17 @@ function ColumnPicker({
   onChange,
 }: ColumnPickerProps): ReactNode {
   const { t } = useTranslation();
-  const columnNames = useColumnNames(sheet);
+  const columnOptions = useColumnOptions(sheet);
   const [isOpen, setIsOpen] = useState(false);
   const title = t(`csv.columns.roles.${columnRole}`);
-  const columnOptions = columnNames.map((name, index) => ({
-    value: index,
-    title: name,
-    subtitle: sheet.columns[index]?.sampleValue,
-  }));
+  const column = columnOptions.find(({ value }) => value === columnIndex);
 
   return (
     <>
       <LinkRow
         title={title}
-        subtitle={sheet.columns[columnIndex]?.sampleValue}
-        value={columnNames[columnIndex] ?? t('csv.columns.none')}
+        subtitle={column?.subtitle}
+        value={column?.title ?? t('csv.columns.none')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton, selectOption } from '../../../dev/testing/userActions';
 
 const ENTRIES = [
   { title: 'Käse', amountMinor: 10000 },
@@ -40,7 +41,7 @@ test('encodes the file as UTF-8 with a BOM', async () => {
 
 test('exports only the selected range', async () => {
   const app = await openExport();
-  await userEvent.press(screen.getByRole('radio', { name: 'This month' }));
+  await selectOption('This month');
   const { text } = await shareFile(app);
   expect(text).toContain('Käse');
   expect(text).not.toContain('Rent');
@@ -48,7 +49,7 @@ test('exports only the selected range', async () => {
 
 test('disables sharing for a range without entries', async () => {
   await openExport();
-  await userEvent.press(screen.getByRole('radio', { name: 'Last month' }));
+  await selectOption('Last month');
   await screen.findByText(/no entries on these dates/);
   expect(screen.getByRole('button', { name: 'Share CSV file' })).toBeDisabled();
 });
@@ -56,7 +57,7 @@ test('disables sharing for a range without entries', async () => {
 test('shows an error if the file cannot be written', async () => {
   const app = await openExport();
   app.setSwitches({ fileWrite: 'fail' });
-  await userEvent.press(screen.getByRole('button', { name: 'Share CSV file' }));
+  await pressButton('Share CSV file');
   expect(await screen.findByText(/Couldn't make the file/)).toBeVisible();
 });
 

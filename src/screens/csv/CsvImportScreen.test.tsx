@@ -1,17 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton, selectOption } from '../../../dev/testing/userActions';
 
 const SHEET = 'Date,Title,Amount\n2027-03-24,Bread,10\n2027-03-23,Flour,-3.50';
-
-async function pressButton(name) {
-  await userEvent.press(
-    await screen.findByRole('button', { name, disabled: false }),
-  );
-}
-
-async function selectOption(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
 
 async function pickFile(content, appOptions) {
   const app = await renderApp(appOptions);
@@ -51,6 +42,15 @@ test('saves the reviewed entries', async () => {
     { title: 'Bread', type: 'in', amount_minor: 1000 },
     { title: 'Flour', type: 'out', amount_minor: 350 },
   ]);
+});
+
+test('opens Activity with the imported entries', async () => {
+  await pickFile(SHEET);
+  await confirmImport();
+  await pressButton('Go to Activity');
+  expect(
+    await screen.findByRole('button', { name: /^Flour, −/ }),
+  ).toBeVisible();
 });
 
 test('asks each open question and applies the answers', async () => {
@@ -146,6 +146,7 @@ describe('undo', () => {
   });
 
   async function undoImport() {
+    await screen.findByRole('button', { name: /Undo this/, disabled: false });
     await pressButton(/Undo this import/);
     await pressButton('Remove');
     await screen.findByText('Import undone');

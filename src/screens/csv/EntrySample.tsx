@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexBasis: 120 },
+  text: { flexGrow: 1, flexBasis: 136 },
   amount: { maxWidth: '100%' },
 });

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { StateMessage } from '../../components/StateMessage';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { MAX_RECORD_COUNT } from '../../domain/csv/records';
+import { useLocale } from '../../hooks/locale/useLocale';
 import {
   type CsvFileError,
   MAX_CSV_MEGABYTES,
@@ -18,6 +20,7 @@ export function RefusedStep({
   error: { code, lineNumber = 1 },
 }: RefusedStepProps): ReactNode {
   const { t } = useTranslation();
+  const { formatCount } = useLocale();
   const title = t(`csv.refusals.${code}.title`, { lineNumber });
   useAnnouncement(title);
   return (
@@ -37,6 +40,7 @@ export function RefusedStep({
         title={title}
         message={t(`csv.refusals.${code}.message`, {
           maxMegabytes: MAX_CSV_MEGABYTES,
+          maxRowCountText: formatCount(MAX_RECORD_COUNT),
         })}
       />
     </StepScreen>

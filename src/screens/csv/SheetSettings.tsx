@@ -6,7 +6,7 @@ import { EDITABLE_ROLES } from '../../domain/csv/columnMapping';
 import type { CsvQuestion } from '../../domain/csv/questions';
 import type { ImportDraft, ImportStep } from '../../workflows/csv/importSteps';
 import type { ImportReview } from '../../workflows/csv/reviewImport';
-import { useColumnNames } from './useColumnNames';
+import { useColumnOptions } from './useColumnOptions';
 import { useQuestionContent } from './useQuestionContent';
 
 interface SheetSettingsProps {
@@ -22,14 +22,11 @@ export function SheetSettings({
   onEdit,
 }: SheetSettingsProps): ReactNode {
   const { t } = useTranslation();
-  const columnNames = useColumnNames(draft.sheet);
+  const columns = useColumnOptions(draft.sheet);
   const usedIndexes = Object.values(columnMapping);
-  const unusedNames = draft.sheet.columns
-    .flatMap(({ name, sampleValue }, index) =>
-      (name || sampleValue) && !usedIndexes.includes(index)
-        ? [columnNames[index]]
-        : [],
-    )
+  const unusedNames = columns
+    .filter(({ value }) => !usedIndexes.includes(value))
+    .map(column => column.title)
     .join(', ');
 
   return (
@@ -41,13 +38,15 @@ export function SheetSettings({
           : undefined
       }>
       {EDITABLE_ROLES.map(role => {
-        const columnIndex = columnMapping[role];
+        const column = columns.find(
+          ({ value }) => value === columnMapping[role],
+        );
         return (
-          columnIndex !== undefined && (
+          column && (
             <LinkRow
               key={role}
               title={t(`csv.columns.roles.${role}`)}
-              value={columnNames[columnIndex]}
+              value={t('csv.review.column', { name: column.title })}
               onPress={() => onEdit({ kind: 'columns', draft })}
             />
           )

@@ -7,6 +7,7 @@ import {
   isLabelSubject,
   listDirectionAnswers,
 } from '../../domain/csv/questions';
+import type { DecimalSeparator } from '../../domain/moneyFormat';
 import { useLocale } from '../../hooks/locale/useLocale';
 import { useMoney } from '../../hooks/locale/useMoney';
 
@@ -51,24 +52,28 @@ export function useQuestionContent(question: CsvQuestion): QuestionContent {
     });
   }
 
-  function listSeparatorOptions(): QuestionOption[] {
-    const [whole = '', fraction = ''] = value.split(/[.,]/);
-    const wholeReading = t('csv.questions.decimalSeparator.wholeReading', {
+  /** `value` has one separator before three digits, as in `1.250`. */
+  function describeAmount(decimalSeparator: DecimalSeparator): string {
+    const digits = Number(value.replace(/[.,]/, ''));
+    const amountMinor = value.includes(decimalSeparator)
+      ? digits / 10
+      : digits * 100;
+    const reading = Number.isInteger(amountMinor)
+      ? 'exactReading'
+      : 'roundedReading';
+    return t(`csv.questions.decimalSeparator.${reading}`, {
       value,
-      amount: formatMoney(Number(whole + fraction) * 100),
+      amount: formatMoney(Math.round(amountMinor)),
     });
-    const fractionReading = t(
-      'csv.questions.decimalSeparator.fractionReading',
-      { value, amount: formatMoney((Number(whole) + 1) * 100) },
-    );
+  }
+
+  function listSeparatorOptions(): QuestionOption[] {
     return (['.', ','] as const).map(decimalSeparator => ({
       value: decimalSeparator,
       title: t(
         `csv.questions.decimalSeparator.${decimalSeparator === '.' ? 'point' : 'comma'}`,
       ),
-      subtitle: value.includes(decimalSeparator)
-        ? fractionReading
-        : wholeReading,
+      subtitle: describeAmount(decimalSeparator),
       answers: { decimalSeparator },
     }));
   }

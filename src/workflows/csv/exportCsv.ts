@@ -1,5 +1,5 @@
-import { getFilteredTotals } from '../../db/entries/filteredEntries';
 import { visitEntryBatches } from '../../db/entries/entryBatches';
+import { getFilteredTotals } from '../../db/entries/filteredEntries';
 import type { AmountFormat } from '../../domain/amountInput';
 import {
   formatCsvHeader,

@@ -1,6 +1,6 @@
-import { getFilteredTotals } from '../../db/entries/filteredEntries';
 import { listKnownIds } from '../../db/csv/csvImport';
 import { visitEntryBatches } from '../../db/entries/entryBatches';
+import { getFilteredTotals } from '../../db/entries/filteredEntries';
 import type { JournalDatabase } from '../../db/schema';
 import {
   addMatchCounts,

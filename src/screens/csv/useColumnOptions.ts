@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import type { Sheet } from '../../domain/csv/sheet';
+
+interface ColumnOption {
+  /** The column index. */
+  value: number;
+  title: string;
+  /** A sample value. */
+  subtitle: string | undefined;
+}
+
+/** Omits the empty columns, of which a spreadsheet can append thousands. */
+export function useColumnOptions({ columns }: Sheet): ColumnOption[] {
+  const { t } = useTranslation();
+  return [...columns.entries()]
+    .filter(([, { name, sampleValue }]) => name || sampleValue)
+    .map(([index, { name, sampleValue }]) => ({
+      value: index,
+      title: name || t('csv.columns.unnamed', { columnNumber: index + 1 }),
+      subtitle: sampleValue,
+    }));
+}

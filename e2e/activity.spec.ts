@@ -59,6 +59,19 @@ test('a deletion far down the list keeps the scroll position', async ({
   await expect(getEntryRow(page, 'Sale 504')).toBeInViewport();
 });
 
+test('releasing a long press on the amount keeps the row selected', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ entries: [{ amountMinor: 450 }, { amountMinor: 100 }] });
+  await openActivity(page);
+  await expect(getEntryRows(page)).toHaveCount(2);
+
+  await startSelection(page, page.getByText('+$4.50').last());
+
+  await expect(page.getByRole('checkbox', { name: '+$4.50' })).toBeChecked();
+});
+
 test('a swipe to the left opens Add entry with the same title', async ({
   page,
   openApp,

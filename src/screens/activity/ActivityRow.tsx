@@ -92,7 +92,7 @@ function formatSubtitle(
       ? t('activity.draft')
       : formatReceiptNumber(receipt.number));
   return cleanSingleLineText(
-    [receiptName, receipt?.customerName, note].filter(Boolean).join(' · '),
+    [receiptName, receipt?.customerName ?? note].filter(Boolean).join(' · '),
   );
 }
 

@@ -16,7 +16,7 @@ import { spacing } from '../../styles/metrics';
 
 /** The gutters, padding, avatar and button, whose widths do not scale. */
 const FIXED_WIDTH = 176;
-const MIN_TITLE_WIDTH = 72;
+const MIN_TITLE_WIDTH = 80;
 const MIN_AMOUNT_WIDTH = 76;
 const AMOUNT_CHARACTER_WIDTH = 9;
 
@@ -122,8 +122,11 @@ export function EntryRow({
 /** Returns false if `amount` would leave too little width for the title. */
 function useIsAmountInline(amount: string): boolean {
   const { width, fontScale } = useWindowDimensions();
-  const textWidth = MIN_TITLE_WIDTH + amount.length * AMOUNT_CHARACTER_WIDTH;
-  return FIXED_WIDTH + textWidth * fontScale <= width;
+  const amountWidth = Math.max(
+    MIN_AMOUNT_WIDTH,
+    amount.length * AMOUNT_CHARACTER_WIDTH,
+  );
+  return FIXED_WIDTH + (MIN_TITLE_WIDTH + amountWidth) * fontScale <= width;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { useIsMutating } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
@@ -14,13 +15,11 @@ export function SelectionActionBar({
   const { t } = useTranslation();
   const { formatCount } = useLocale();
   const confirmAndDelete = useConfirmedDeletion();
-  const [isDeleting, setIsDeleting] = useState(false);
+  // Also true while Select all runs, when the count is about to change.
+  const isBusy = useIsMutating() > 0;
 
   async function deleteSelection(): Promise<void> {
-    setIsDeleting(true);
-    const isDeleted = await confirmAndDelete([...selectedIds]);
-    setIsDeleting(false);
-    if (isDeleted) {
+    if (await confirmAndDelete([...selectedIds])) {
       clearSelection();
     }
   }
@@ -33,7 +32,7 @@ export function SelectionActionBar({
         label={t('activity.selection.delete', {
           countText: formatCount(selectedIds.size),
         })}
-        isBusy={isDeleting}
+        isBusy={isBusy}
         onPress={deleteSelection}
       />
     </ActionBar>

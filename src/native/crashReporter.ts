@@ -17,7 +17,7 @@ export function createCrashReporter(dsn: string | undefined): CrashReporter {
     dsn,
     release: `${name}@${version}`,
     dist: Platform.OS,
-    // The native SDK stores events offline, and its own bypass `beforeSend`.
+    // The native SDK queues events offline and can bypass `beforeSend`.
     enableNative: false,
     enableAutoSessionTracking: false,
     sendClientReports: false,

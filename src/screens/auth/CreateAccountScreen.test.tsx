@@ -5,7 +5,7 @@ import {
   signUp,
 } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { fillField, pressButton } from '../../../dev/testing/userActions';
+import { pressButton } from '../../../dev/testing/userActions';
 import { TEST_LOGIN } from '../../../dev/testLogin';
 
 async function submitSignUp(email, password = 'a long password') {

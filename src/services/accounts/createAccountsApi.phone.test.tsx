@@ -1,5 +1,7 @@
+/* eslint-disable @react-native/no-deep-imports -- These globals have no top-level export. */
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import NativeXmlHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
+/* eslint-enable @react-native/no-deep-imports */
 
 const mockSendRequest = jest.fn();
 jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({

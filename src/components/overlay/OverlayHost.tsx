@@ -5,8 +5,9 @@ import {
   useCallback,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { createRequiredContext } from '../../services/requiredContext';
+import { createThemedStyles } from '../../styles/ThemeContext';
 
 /** Marks an overlay as open, until the returned function is called. */
 type RegisterOverlay = () => () => void;
@@ -22,6 +23,7 @@ export { useOverlayRegistration };
  * `Modal` would cover the app lock on iOS.
  */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
   const [openOverlayCount, setOpenOverlayCount] = useState(0);
   const registerOverlay = useCallback<RegisterOverlay>(() => {
     setOpenOverlayCount(count => count + 1);
@@ -42,6 +44,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  // Opaque, because Android's window keeps the launch screen as its background.
+  content: { flex: 1, backgroundColor: colors.background },
+}));

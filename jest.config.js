@@ -1,6 +1,13 @@
-const PLAIN_NODE_TESTS = [
-  '<rootDir>/src/(db|documents|domain|services|store|workflows)/.*\\.test\\.ts$',
-  '<rootDir>/(bench|dev)/.*\\.test\\.ts$',
+/** Their `.test.ts` files run without React Native, which is slow to load. */
+const PLAIN_NODE_DIRECTORIES = [
+  'bench',
+  'dev',
+  'src/db',
+  'src/documents',
+  'src/domain',
+  'src/services',
+  'src/store',
+  'src/workflows',
 ];
 
 /** Packages that ship no CommonJS build, so Babel must transform them. */
@@ -29,8 +36,8 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
-      testRegex: PLAIN_NODE_TESTS.map(pattern =>
-        pattern.replace('<rootDir>', __dirname),
+      testMatch: PLAIN_NODE_DIRECTORIES.map(
+        directory => `<rootDir>/${directory}/**/*.test.ts`,
       ),
       setupFilesAfterEnv: ['./dev/testing/setup/setUpTests.ts'],
     },
@@ -39,7 +46,10 @@ module.exports = {
       displayName: 'react-native',
       preset: '@react-native/jest-preset',
       testRegex: '\\.test\\.tsx?$',
-      testPathIgnorePatterns: ['/node_modules/', ...PLAIN_NODE_TESTS],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        `<rootDir>/(${PLAIN_NODE_DIRECTORIES.join('|')})/.*\\.test\\.ts$`,
+      ],
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: [

@@ -5,10 +5,8 @@ import type { PreviewControl } from '../control';
 import { ClockField } from './ClockField';
 import { DataActions } from './DataActions';
 import { PendingNotifications } from './PendingNotifications';
-import { OUTCOMES, SwitchField } from './SwitchField';
+import { SwitchField } from './SwitchField';
 import './panel.css';
-
-const LOCALES = ['en-US', 'en-GB', 'en-IN', 'en-NG', 'de-DE', 'fr-FR', 'ja-JP'];
 
 const wideWindowQuery = window.matchMedia('(min-width: 860px)');
 
@@ -42,106 +40,37 @@ export function ControlPanel({
       <DataActions control={control} />
       <details open>
         <summary>Phone</summary>
-        <SwitchField label="Network" name="isOnline" options={[true, false]} />
+        <SwitchField name="isOnline" />
         <ClockField />
-        <SwitchField
-          label="Locale"
-          name="locale"
-          options={LOCALES}
-          onChange={control.launchApp}
-        />
-        <SwitchField
-          label="App state"
-          name="lifecycleState"
-          options={['active', 'inactive', 'background']}
-        />
-        <SwitchField
-          label="Font scale"
-          name="fontScale"
-          options={[1, 1.3, 2]}
-        />
-        <SwitchField
-          label="Keyboard height"
-          name="keyboardHeight"
-          options={[0, 300]}
-        />
-        <SwitchField
-          label="Unlock"
-          name="unlock"
-          options={[...OUTCOMES, 'cancel', 'unavailable']}
-        />
+        <SwitchField name="locale" onChange={control.launchApp} />
+        <SwitchField name="lifecycleState" />
+        <SwitchField name="fontScale" />
+        <SwitchField name="keyboardHeight" />
+        <SwitchField name="unlock" />
         <p>Escape is Android’s back button.</p>
       </details>
       <details>
         <summary>Failures</summary>
-        <SwitchField
-          label="Open database"
-          name="databaseOpen"
-          options={OUTCOMES}
-        />
-        <SwitchField
-          label="Aggregate query"
-          name="databaseAggregate"
-          options={OUTCOMES}
-        />
-        <SwitchField
-          label="Database read"
-          name="databaseRead"
-          options={OUTCOMES}
-        />
-        <SwitchField
-          label="Database write"
-          name="databaseWrite"
-          options={OUTCOMES}
-        />
-        <SwitchField label="File write" name="fileWrite" options={OUTCOMES} />
-        <SwitchField
-          label="Image resize"
-          name="imageResize"
-          options={OUTCOMES}
-        />
-        <SwitchField
-          label="Render PDF or image"
-          name="render"
-          options={OUTCOMES}
-        />
-        <SwitchField label="Share sheet" name="share" options={OUTCOMES} />
+        <SwitchField name="databaseOpen" />
+        <SwitchField name="databaseAggregate" />
+        <SwitchField name="databaseRead" />
+        <SwitchField name="databaseWrite" />
+        <SwitchField name="fileWrite" />
+        <SwitchField name="imageResize" />
+        <SwitchField name="render" />
+        <SwitchField name="share" />
       </details>
       <details>
         <summary>Store</summary>
-        <SwitchField
-          label="Products"
-          name="products"
-          options={[...OUTCOMES, 'empty']}
-        />
-        <SwitchField
-          label="Purchase"
-          name="purchase"
-          options={[...OUTCOMES, 'cancel']}
-        />
-        <SwitchField
-          label="Restore"
-          name="purchaseRestore"
-          options={OUTCOMES}
-        />
-        <SwitchField
-          label="Restorable purchase"
-          name="hasRestorablePurchase"
-          options={[false, true]}
-        />
+        <SwitchField name="products" />
+        <SwitchField name="purchase" />
+        <SwitchField name="purchaseRestore" />
+        <SwitchField name="hasRestorablePurchase" />
       </details>
       <details>
         <summary>Notifications</summary>
-        <SwitchField
-          label="Permission"
-          name="notificationPermission"
-          options={['undecided', 'granted', 'denied']}
-        />
-        <SwitchField
-          label="Answer to the prompt"
-          name="notificationAnswer"
-          options={['granted', 'denied']}
-        />
+        <SwitchField name="notificationPermission" />
+        <SwitchField name="notificationAnswer" />
         <PendingNotifications notifications={control.services.notifications} />
       </details>
     </div>

@@ -6,12 +6,14 @@ import { ControlPanel } from './panel/ControlPanel';
 import { mapEscapeToBackButton } from './phone/escapeKey';
 import { installFontScaling } from './phone/fontScaling';
 import { installOfflineSwitch } from './phone/network';
+import { installPressCancellation } from './phone/pressCancellation';
 import { installWindowDimensions } from './phone/windowDimensions';
 import { createPreviewServices } from './services/previewServices';
 
 export function startPreview(sqlJs: SqlJsStatic): void {
   installFontScaling();
   installOfflineSwitch();
+  installPressCancellation();
   installWindowDimensions();
   mapEscapeToBackButton();
 

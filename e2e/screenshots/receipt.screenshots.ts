@@ -101,6 +101,10 @@ test('new receipt', async ({ page, openApp, captureScreen }) => {
   await page.getByLabel('Item 3 unit price').focus();
   await captureScreen('receipt-editor');
 
+  await phone.setSwitches({ keyboardHeight: 300 });
+  await captureScreen('receipt-editor-keyboard');
+  await phone.setSwitches({ keyboardHeight: 0 });
+
   await pressPreview(page);
   await expectDraftPreview(page);
   await captureScreen('receipt-preview-draft');

@@ -145,6 +145,6 @@ test('CSV import of the longest values', async ({
   );
   await page.getByText('What will be added').waitFor();
   await captureScreen('csv-import-long');
-  await page.getByText('Three-tier').scrollIntoViewIfNeeded();
+  await page.getByText('How your sheet is read').scrollIntoViewIfNeeded();
   await captureScreen('csv-import-long-sample');
 });

@@ -45,7 +45,9 @@ function SampleRow({ entry }: { entry: EntryFields }): ReactNode {
       <Avatar title={entry.title} />
       <View style={styles.content}>
         <View style={styles.text}>
-          <AppText weight="medium">{entry.title}</AppText>
+          <AppText weight="medium" numberOfLines={2}>
+            {entry.title}
+          </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {details}
           </AppText>
@@ -75,6 +77,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexBasis: 136 },
+  text: { flexGrow: 1, flexBasis: 104 },
   amount: { maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
@@ -9,10 +9,14 @@ import { calculateFraction, formatShare } from '../../domain/figures/ratios';
 import type { DateRange } from '../../domain/localDate';
 import type { TitleGroup } from '../../domain/totals';
 import { useMoney } from '../../hooks/locale/useMoney';
-import { BAR_MAX_FONT_SCALE, spacing } from '../../styles/metrics';
+import { spacing } from '../../styles/metrics';
 import { ENTRY_TYPE_STYLES } from './entryTypeStyles';
 import { SplitRow } from './SplitRow';
 import { useOpenActivity } from './useOpenActivity';
+
+/** With less room for the title, the amount moves to a line of its own. */
+const MIN_TITLE_WIDTH = 96;
+const AMOUNT_MAX_FONT_SCALE = 1.7;
 
 interface TitleGroupRowProps {
   group: TitleGroup;
@@ -28,6 +32,7 @@ export function TitleGroupRow({
 }: TitleGroupRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useMoney();
+  const { fontScale } = useWindowDimensions();
   const openActivity = useOpenActivity();
   const amount = formatMoney(totalMinor);
   const share = formatShare(totalMinor, typeTotalMinor);
@@ -41,18 +46,18 @@ export function TitleGroupRow({
       <Avatar title={title} />
       <View style={styles.details}>
         <SplitRow>
-          <View style={styles.titleLine}>
-            <AppText weight="medium" numberOfLines={2} style={styles.text}>
-              {title}
-            </AppText>
+          <AppText
+            weight="medium"
+            style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+            {title}{' '}
             <AppText variant="caption" color="textSecondary">
               {share}
             </AppText>
-          </View>
+          </AppText>
           <AppText
             variant="bodyStrong"
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            style={styles.text}>
+            maxFontSizeMultiplier={AMOUNT_MAX_FONT_SCALE}
+            style={styles.amount}>
             {amount}
           </AppText>
         </SplitRow>
@@ -73,11 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   details: { flex: 1, gap: 6 },
-  titleLine: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: 6,
-  },
-  text: { flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  amount: { flexShrink: 1 },
 });

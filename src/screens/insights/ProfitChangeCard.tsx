@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { calculateProfitChange } from '../../domain/figures/comparison';
@@ -11,6 +12,7 @@ import { useMoney } from '../../hooks/locale/useMoney';
 import { radius, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/ThemeContext';
 import type { ColorName } from '../../styles/themes';
+import { fontFamily } from '../../styles/typography';
 import { useBaselineText } from '../home/useBaselineText';
 import { useOpenActivity } from '../home/useOpenActivity';
 import { type ComparisonBar, ComparisonBars } from './ComparisonBars';
@@ -31,8 +33,7 @@ export function ProfitChangeCard({
   const { currentRange, currentTotals, previousRange, previousTotals } =
     comparison;
   const { trend, differenceMinor } = calculateProfitChange(comparison);
-  const accentColor =
-    trend === 'less' || trend === 'worse' ? 'moneyOutFill' : 'inverseAccent';
+  const isDecline = trend === 'less' || trend === 'worse';
 
   function createBar(
     range: DateRange,
@@ -62,7 +63,9 @@ export function ProfitChangeCard({
           i18nKey={`insights.profitChange.${trend}`}
           values={{ amount: formatMoney(differenceMinor), baseline }}
           components={{
-            strong: <AppText variant="heading" color={accentColor} />,
+            strong: (
+              <Text style={[styles.strong, isDecline && styles.decline]} />
+            ),
           }}
         />
       </AppText>
@@ -78,4 +81,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.inverseSurface,
   },
+  strong: { fontFamily: fontFamily.bold, color: colors.inverseAccent },
+  decline: { color: colors.moneyOutFill },
 }));

@@ -50,6 +50,7 @@ export function BucketColumn({
   const formatBucketTitle = useBucketTitleFormat(unit);
   const labels = getBucketLabels(unit, bucket.range, formatDate);
   const parentLabels = getParentLabels(series, bucket, formatDate);
+  const isHighlighted = isSelected && series.buckets.length > 1;
   const labelKey = bucketWidth < LABEL_WIDTHS[unit] ? 'shortLabel' : 'label';
 
   return (
@@ -66,7 +67,7 @@ export function BucketColumn({
       <View
         style={[
           styles.highlight,
-          isSelected && { backgroundColor: colors.infoBackground },
+          isHighlighted && { backgroundColor: colors.infoBackground },
         ]}
       />
       <View style={styles.labels}>

@@ -26,7 +26,7 @@ export function TotalsCard({ title, totals }: TotalsCardProps): ReactNode {
   return (
     <RowGroup title={title}>
       <FigureRow
-        label={t('csv.entries')}
+        label={t('shared.entries')}
         figure={totals && formatCount(totals.entryCount)}
       />
       <FigureRow

@@ -1,9 +1,9 @@
 import type { Entry, EntryFields } from '../entry';
 import type { DateRange } from '../localDate';
 import { createTitleKey } from '../searchText';
+import { type Task, visitInSteps } from '../task';
 import { sumTotals, type Totals } from '../totals';
 import type { CsvEntry } from './rowEntries';
-import { type Task, visitInSteps } from './task';
 
 export interface EntrySelection {
   entries: CsvEntry[];

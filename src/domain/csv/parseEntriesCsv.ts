@@ -1,3 +1,4 @@
+import { runTaskSync } from '../task';
 import { readSheet } from './sheet';
 import {
   type CsvError,
@@ -5,7 +6,6 @@ import {
   readSheetEntries,
   type SheetEntries,
 } from './sheetEntries';
-import { runTaskSync } from './task';
 
 /**
  * Parses a whole CSV text without yielding. An `ambiguous…` error is a

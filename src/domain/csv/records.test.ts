@@ -1,5 +1,5 @@
+import { runTaskSync } from '../task';
 import { CHUNK_LENGTH, readRecords } from './records';
-import { runTaskSync } from './task';
 
 const DIALECT = { delimiter: ',', isPadded: false };
 

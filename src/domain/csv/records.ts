@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type { Task } from './task';
+import type { Task } from '../task';
 
 export interface CsvRecord {
   /** The line of the file on which the record starts, from 1. */

@@ -1,3 +1,4 @@
+import { runTaskSync, type Task } from '../task';
 import { type MappingSuggestion, suggestColumnMapping } from './columnMapping';
 import { hasDate, parseDateCell } from './dateCell';
 import { createExcerpt } from './excerpt';
@@ -7,7 +8,6 @@ import {
   MAX_RECORD_COUNT,
   readRecords,
 } from './records';
-import { runTaskSync, type Task } from './task';
 
 export interface SheetColumn {
   /** Empty if the column has no header cell. */

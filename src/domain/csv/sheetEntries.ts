@@ -1,3 +1,4 @@
+import { scaleProgress, type Task, visitInSteps } from '../task';
 import { type ColumnMapping, findMissingRole } from './columnMapping';
 import { resolveDirections } from './directions';
 import { createExcerpt } from './excerpt';
@@ -12,7 +13,6 @@ import {
 } from './rowEntries';
 import type { Sheet, SheetError } from './sheet';
 import { type SheetSurvey, surveySheet } from './sheetSurvey';
-import { scaleProgress, type Task, visitInSteps } from './task';
 
 export interface CsvOptions extends CsvAnswers {
   fractionDigitCount: number;

@@ -1,3 +1,4 @@
+import { type Task, visitInSteps } from '../task';
 import type { ColumnMapping } from './columnMapping';
 import { hasDate } from './dateCell';
 import {
@@ -12,7 +13,6 @@ import {
 import type { CsvRecord } from './records';
 import { countHeaderRoles, MIN_HEADER_ROLE_COUNT, type Sheet } from './sheet';
 import { createRowReader, hasTotalWord, type SheetRow } from './sheetRow';
-import { type Task, visitInSteps } from './task';
 import { COLUMN_LABELS, normalizeLabel } from './vocabulary';
 
 /** What one pass over all records finds, before any entry is built. */

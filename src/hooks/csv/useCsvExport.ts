@@ -1,13 +1,11 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { getJournalDateSpan } from '../../db/csv/journalDateSpan';
-import { getFilteredTotals } from '../../db/entries/filteredEntries';
 import type { DateRange } from '../../domain/localDate';
-import type { Totals } from '../../domain/totals';
 import { exportCsv } from '../../workflows/csv/exportCsv';
 import { useJournalScope } from '../journal/JournalContext';
 import { useJournalQuery } from '../journal/useJournalQuery';
 import { useMoney } from '../locale/useMoney';
-import { useProgress } from './useProgress';
+import { useProgress } from '../useProgress';
 
 interface CsvExport {
   isExporting: boolean;
@@ -20,12 +18,6 @@ interface CsvExport {
 export function useJournalDateSpan(): UseQueryResult<DateRange | null> {
   return useJournalQuery(['csv', 'dateSpan'], ({ database }) =>
     getJournalDateSpan(database),
-  );
-}
-
-export function useRangeTotals(range: DateRange): UseQueryResult<Totals> {
-  return useJournalQuery(['csv', 'totals', range], ({ database }) =>
-    getFilteredTotals(database, { range }),
   );
 }
 

@@ -9,11 +9,11 @@ import {
   startImport,
   updateDraft,
 } from '../../workflows/csv/importSteps';
-import { reportProgress } from '../../workflows/csv/progress';
+import { reportProgress } from '../../workflows/progress';
 import { useJournalScope } from '../journal/JournalContext';
 import { useJournalMutation } from '../journal/useJournalMutation';
 import { useMoney } from '../locale/useMoney';
-import { useProgress } from './useProgress';
+import { useProgress } from '../useProgress';
 
 /** No method rejects: a failure shows in `step` or in `hasSaveFailed`. */
 export interface CsvImport {

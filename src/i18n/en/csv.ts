@@ -2,10 +2,8 @@ export const csv = {
   title: 'Spreadsheet (CSV)',
   intro:
     'Take your entries to Excel, Numbers or Google Sheets, or bring in a sheet that you already keep. Both work offline.',
-  entries: 'Entries',
   entryCount_one: '1 entry',
   entryCount_other: '{{countText}} entries',
-  percent: '{{percent}}%',
   continue: 'Continue',
   line: 'Line {{lineNumber}}',
   export: {

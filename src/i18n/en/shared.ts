@@ -15,6 +15,8 @@ export const shared = {
   undo: 'Undo',
   today: 'Today',
   yesterday: 'Yesterday',
+  entries: 'Entries',
+  percent: '{{percent}}%',
   profit: 'Profit',
   loss: 'Loss',
   loadErrorMessage: 'Nothing has been changed. Try again in a moment.',

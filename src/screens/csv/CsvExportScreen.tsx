@@ -10,6 +10,7 @@ import { BackHeader } from '../../components/layout/BackHeader';
 import { MessageScreen } from '../../components/layout/MessageScreen';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { LoadError } from '../../components/LoadError';
+import { ProgressCard } from '../../components/ProgressCard';
 import { Shimmer } from '../../components/Shimmer';
 import { TotalsCard } from '../../components/TotalsCard';
 import {
@@ -17,14 +18,10 @@ import {
   isRangeOrdered,
   isSameRange,
 } from '../../domain/localDate';
-import {
-  useCsvExport,
-  useJournalDateSpan,
-  useRangeTotals,
-} from '../../hooks/csv/useCsvExport';
+import { useCsvExport, useJournalDateSpan } from '../../hooks/csv/useCsvExport';
+import { useRangeTotals } from '../../hooks/entries/useRangeTotals';
 import type { StackScreenProps } from '../../navigation/routes';
 import { radius } from '../../styles/metrics';
-import { ProgressCard } from './ProgressCard';
 
 const RANGE_FIELDS_HEIGHT = 130;
 

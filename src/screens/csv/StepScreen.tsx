@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/layout/BackHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { ProgressCard } from '../../components/ProgressCard';
 import type { CsvImport } from '../../hooks/csv/useCsvImport';
 import { spacing } from '../../styles/metrics';
-import { ProgressCard } from './ProgressCard';
 
 export interface StepProps {
   csvImport: CsvImport;

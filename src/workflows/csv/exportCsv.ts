@@ -7,7 +7,7 @@ import {
 } from '../../domain/csv/formatEntriesCsv';
 import type { DateRange } from '../../domain/localDate';
 import type { JournalScope } from '../journal';
-import { type ProgressListener, reportProgress } from './progress';
+import { type ProgressListener, reportProgress } from '../progress';
 
 /** Writes the entries of `range` to a file, batch by batch, and shares it. */
 export async function exportCsv(

@@ -4,8 +4,8 @@ import type { CsvOptions } from '../../domain/csv/sheetEntries';
 import type { Totals } from '../../domain/totals';
 import type { PickedDocument } from '../../services/documents';
 import type { JournalScope } from '../journal';
+import { createPhaseListener, type ProgressListener } from '../progress';
 import { type CsvFile, type CsvFileError, openCsvFile } from './openCsvFile';
-import { createPhaseListener, type ProgressListener } from './progress';
 import { type ImportReview, reviewImport } from './reviewImport';
 
 /** An opened file, with the owner's answers so far. */

@@ -1,7 +1,7 @@
 import { readSheet, type Sheet, type SheetError } from '../../domain/csv/sheet';
 import type { PickedDocument } from '../../services/documents';
 import type { FileService } from '../../services/storage';
-import { type ProgressListener, runTask } from './progress';
+import { type ProgressListener, runTask } from '../progress';
 
 export const MAX_CSV_MEGABYTES = 25;
 

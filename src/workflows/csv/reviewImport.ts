@@ -23,7 +23,7 @@ import {
   type ProgressListener,
   reportProgress,
   runTask,
-} from './progress';
+} from '../progress';
 
 export interface ImportReview extends SheetEntries, ImportPlan {
   /** Null if the sheet has no valid entry. */

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { ProportionBar } from '../../components/ProportionBar';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { spacing } from '../../styles/metrics';
+import { spacing } from '../styles/metrics';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { ProportionBar } from './ProportionBar';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ProgressCardProps {
   label: string;
@@ -29,7 +29,7 @@ export function ProgressCard({ label, percent }: ProgressCardProps): ReactNode {
           {label}
         </AppText>
         <AppText variant="label" color="textSecondary">
-          {t('csv.percent', { percent })}
+          {t('shared.percent', { percent })}
         </AppText>
       </View>
       <ProportionBar fraction={percent / 100} color="moneyInFill" />

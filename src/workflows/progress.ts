@@ -1,4 +1,4 @@
-import type { Task } from '../../domain/csv/task';
+import type { Task } from '../domain/task';
 
 /** Receives the finished part of an operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;

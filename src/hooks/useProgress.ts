@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ProgressListener } from '../../workflows/csv/progress';
+import type { ProgressListener } from '../workflows/progress';
 
 /** Keeps whole percents, so that most progress reports cause no render. */
 export function useProgress(): [percent: number, onProgress: ProgressListener] {

@@ -17,7 +17,9 @@ const FAULTY_ROWS = `
 46440,Market stall,108.00,,,`;
 
 const LONGEST_VALUES = `Date,Title,Amount
-2027-03-24,Three-tier wedding cake with sugar flowers and hand delivery,-€999999999.99`;
+2027-03-24,Three-tier wedding cake with sugar flowers and hand delivery,-€999999999.99
+2027-03-24,Market stall,118.50
+2027-03-24,Wedding cake,1240`;
 
 function pressButton(page, name) {
   return page.getByRole('button', { name }).click();
@@ -145,6 +147,8 @@ test('CSV import of the longest values', async ({
   );
   await page.getByText('What will be added').waitFor();
   await captureScreen('csv-import-long');
-  await page.getByText('How your sheet is read').scrollIntoViewIfNeeded();
+  await page
+    .getByText('How they will look')
+    .evaluate(label => label.scrollIntoView());
   await captureScreen('csv-import-long-sample');
 });

@@ -14,10 +14,12 @@ const CONNECTION_PRAGMAS = [
 /**
  * Opens the database `name` and migrates it. On failure the file is left as it
  * was and the connection is closed, so that the call can be repeated.
+ * `verifyFile` runs before anything is written, and rejects to refuse the file.
  */
 export async function openJournalDatabase(
   databaseService: DatabaseService,
   name: string,
+  verifyFile?: (database: JournalDatabase) => Promise<void>,
 ): Promise<JournalDatabase> {
   const connection = await databaseService.openDatabase(name);
   const database = new Kysely<JournalSchema>({
@@ -27,6 +29,7 @@ export async function openJournalDatabase(
     for (const pragma of CONNECTION_PRAGMAS) {
       await sql.raw(pragma).execute(database);
     }
+    await verifyFile?.(database);
     await migrateDatabase(database);
     // This pragma writes to the file, so it follows the version check.
     await sql`PRAGMA journal_mode = WAL`.execute(database);

@@ -5,6 +5,7 @@ import {
   exists,
   mkdir,
   readFile,
+  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -25,5 +26,6 @@ export const files: FileService = {
     }
   },
   hasFile: exists,
+  getByteCount: async path => (await stat(path)).size,
   getFileUri: async path => toFileUri(path),
 };

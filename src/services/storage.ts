@@ -21,6 +21,7 @@ export interface FileService {
   /** Deletes a file or a directory tree. Does nothing if it is missing. */
   deletePath(path: string): Promise<void>;
   hasFile(path: string): Promise<boolean>;
+  getByteCount(path: string): Promise<number>;
   /** Returns a URI that `Image` can load. */
   getFileUri(path: string): Promise<string>;
 }

@@ -51,19 +51,26 @@ export async function openJournal(
   }
 }
 
-/** Waits for the journal to close, then deletes its database and files. */
+/** Waits for the journal to close, then deletes its databases and files. */
 export function deleteJournal(
   services: Services,
   userId: string,
 ): Promise<void> {
   return journalMutex.runExclusive(async () => {
-    await services.database.deleteDatabase(getJournalDatabaseName(userId));
+    const databaseName = getJournalDatabaseName(userId);
+    await services.database.deleteDatabase(databaseName);
+    await services.database.deleteDatabase(getStagedDatabaseName(databaseName));
     await services.files.deletePath(getFileDirectory(services, userId));
   });
 }
 
 export function getJournalDatabaseName(userId: string): string {
   return `journal-${userId}.sqlite`;
+}
+
+/** Names the database in which a backup file is checked before it is used. */
+export function getStagedDatabaseName(databaseName: string): string {
+  return `staged-${databaseName}`;
 }
 
 function getFileDirectory(services: Services, userId: string): string {

@@ -1,11 +1,33 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { BackHeader } from '../../components/layout/BackHeader';
-import { Screen } from '../../components/layout/Screen';
+import { useRestore } from '../../hooks/backup/useRestore';
+import { CheckingStep } from './restore/CheckingStep';
+import { DoneStep } from './restore/DoneStep';
+import { PickStep } from './restore/PickStep';
+import { PreviewStep } from './restore/PreviewStep';
+import { RefusedStep } from './restore/RefusedStep';
 
 export function RestoreScreen(): ReactNode {
-  return (
-    <Screen>
-      <BackHeader />
-    </Screen>
-  );
+  const { step, isRestoring, pickFile, restoreFile } = useRestore();
+  usePreventRemove(isRestoring, () => {});
+
+  switch (step.kind) {
+    case 'pick':
+      return <PickStep onPick={pickFile} />;
+    case 'checking':
+      return <CheckingStep />;
+    case 'refused':
+      return <RefusedStep errorCode={step.errorCode} onPick={pickFile} />;
+    case 'preview':
+      return (
+        <PreviewStep
+          preview={step.preview}
+          isRestoring={isRestoring}
+          onPick={pickFile}
+          onRestore={receiptNumber => restoreFile(step.preview, receiptNumber)}
+        />
+      );
+    case 'done':
+      return <DoneStep {...step} />;
+  }
 }

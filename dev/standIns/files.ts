@@ -65,6 +65,7 @@ export function createFakeFiles(
     hasFile,
     readBytes,
     writeBytes,
+    getByteCount: async path => (await readBytes(path)).length,
     readFile: async (path, encoding) =>
       fromBytes(await readBytes(path), encoding),
     writeFile: async (path, content, encoding) =>

@@ -9,7 +9,7 @@ import type { Totals } from '../../domain/totals';
 import { useLastImport } from '../../hooks/csv/useLastImport';
 import { type StepProps, StepScreen } from './StepScreen';
 import { useConfirmedUndo } from './useConfirmedUndo';
-import { useCountOptions } from './useCountOptions';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 
 interface DoneStepProps extends StepProps {
   totals: Totals;

@@ -10,7 +10,7 @@ import { useLastImport } from '../../hooks/csv/useLastImport';
 import { useRelativeDateFormat } from '../../hooks/locale/useRelativeDateFormat';
 import { useTheme } from '../../styles/ThemeContext';
 import { useConfirmedUndo } from './useConfirmedUndo';
-import { useCountOptions } from './useCountOptions';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 
 export function LastImportGroup(): ReactNode {
   const { t } = useTranslation();

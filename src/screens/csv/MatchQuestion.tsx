@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionRow } from '../../components/list/OptionRow';
 import { RowGroup } from '../../components/list/RowGroup';
-import { useCountOptions } from './useCountOptions';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 
 const MATCH_ANSWERS = ['withoutMatches', 'withMatches'] as const;
 

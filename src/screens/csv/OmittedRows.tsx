@@ -12,7 +12,7 @@ import { Tag } from '../../components/Tag';
 import type { OmittedRow } from '../../domain/csv/sheetEntries';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../../domain/entry';
 import { spacing } from '../../styles/metrics';
-import { useCountOptions } from './useCountOptions';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 
 const PREVIEW_ROW_COUNT = 3;
 

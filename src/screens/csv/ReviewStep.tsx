@@ -14,7 +14,7 @@ import { OmittedRows } from './OmittedRows';
 import { ReviewNotices } from './ReviewNotices';
 import { SheetSettings } from './SheetSettings';
 import { type StepProps, StepScreen } from './StepScreen';
-import { useCountOptions } from './useCountOptions';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 
 interface ReviewStepProps extends StepProps {
   draft: ImportDraft;

@@ -3,7 +3,7 @@ import { useConfirmation } from '../../components/overlay/ConfirmationProvider';
 import type { LastImport } from '../../domain/csv/lastImport';
 import { useImportUndo } from '../../hooks/csv/useLastImport';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { useCountOptions } from './useCountOptions';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 
 interface ConfirmedUndo {
   isUndoing: boolean;

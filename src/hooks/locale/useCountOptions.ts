@@ -1,4 +1,4 @@
-import { useLocale } from '../../hooks/locale/useLocale';
+import { useLocale } from './useLocale';
 
 type CountOptions = { count: number; countText: string };
 

@@ -30,7 +30,7 @@ export function getRowTitles(): string[] {
 
 /** FlashList recycles its cells, so their order in the tree is arbitrary. */
 function getListIndex(element: ReturnType<typeof screen.getByRole>): number {
-  return element.props.index ?? getListIndex(element.parent);
+  return element.props.index ?? getListIndex(element.parent!);
 }
 
 export function expectRowTitles(expectedTitles: string[]): Promise<void> {

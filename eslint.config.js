@@ -5,7 +5,13 @@ const {
 const i18nextPlugin = require('eslint-plugin-i18next');
 const { importX } = require('eslint-plugin-import-x');
 const { importZones } = require('./dev/eslint/importZones');
-const restrictions = require('./dev/eslint/restrictions');
+const {
+  missingGlobals,
+  missingProperties,
+  nativeModalImports,
+  reactImports,
+  restrictedSyntax,
+} = require('./dev/eslint/restrictions');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'dev/testing/**', 'e2e/**'];
 
@@ -67,13 +73,10 @@ module.exports = [
       'import-x/no-default-export': 'error',
       'import-x/no-restricted-paths': ['error', { zones: importZones }],
       'no-console': 'error',
-      'no-restricted-globals': ['error', ...restrictions.missingGlobals],
-      'no-restricted-imports': [
-        'error',
-        { paths: restrictions.nativeModalImports },
-      ],
-      'no-restricted-properties': ['error', ...restrictions.missingProperties],
-      'no-restricted-syntax': ['error', ...restrictions.syntax],
+      'no-restricted-globals': ['error', ...missingGlobals],
+      'no-restricted-imports': ['error', { paths: nativeModalImports }],
+      'no-restricted-properties': ['error', ...missingProperties],
+      'no-restricted-syntax': ['error', ...restrictedSyntax],
       'react-native/no-color-literals': 'error',
     },
   },
@@ -81,10 +84,7 @@ module.exports = [
     files: ['src/{domain,db,documents,workflows}/**/*.ts'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': [
-        'error',
-        { patterns: restrictions.reactImports },
-      ],
+      'no-restricted-imports': ['error', { patterns: reactImports }],
     },
   },
   {

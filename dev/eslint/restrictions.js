@@ -42,7 +42,7 @@ const reactImports = [
   },
 ];
 
-const syntax = [
+const restrictedSyntax = [
   {
     selector:
       'JSXAttribute[name.name=/^(label|title|subtitle|message|placeholder|aria-label|accessibilityLabel)$/] > Literal',
@@ -72,5 +72,5 @@ module.exports = {
   missingProperties,
   nativeModalImports,
   reactImports,
-  syntax,
+  restrictedSyntax,
 };

@@ -2,7 +2,7 @@ import type { DecimalSeparator } from './moneyFormat';
 import { normalizeDigits } from './numberText';
 
 /** 999,999.999 */
-export const MAX_QUANTITY_THOUSANDTHS = 999_999_999;
+const MAX_QUANTITY_THOUSANDTHS = 999_999_999;
 
 export interface LineAmounts {
   quantityThousandths: number;

@@ -62,7 +62,10 @@ export function EntryFormLayout({
           onFocus={() => setIsKeypadOpen(true)}
         />
       )}
-      <TitleField onFocus={() => setIsKeypadOpen(false)} />
+      <TitleField
+        onFocus={() => setIsKeypadOpen(false)}
+        onAmountMissing={() => setIsKeypadOpen(true)}
+      />
       <View style={styles.detailRow}>
         <EntryDateField isLabelHidden />
         <FormTextField

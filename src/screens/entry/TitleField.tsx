@@ -14,8 +14,17 @@ import type { TitleSuggestion } from '../../domain/titleSuggestions';
 import { useTitleSuggestions } from '../../hooks/entries/useTitleSuggestions';
 import { useMoney } from '../../hooks/locale/useMoney';
 
+interface TitleFieldProps {
+  onFocus(): void;
+  /** Called when the return key is pressed while the amount is empty. */
+  onAmountMissing(): void;
+}
+
 /** The title input, and chips for recent and starter titles. */
-export function TitleField({ onFocus }: { onFocus(): void }): ReactNode {
+export function TitleField({
+  onFocus,
+  onAmountMissing,
+}: TitleFieldProps): ReactNode {
   const { t } = useTranslation();
   const { amountFormat } = useMoney();
   const form = useForm<EntryFormValues>();
@@ -60,6 +69,11 @@ export function TitleField({ onFocus }: { onFocus(): void }): ReactNode {
         autoComplete="off"
         enterKeyHint="done"
         onFocus={onFocus}
+        onSubmitEditing={() => {
+          if (form.getState().values.amountText === '') {
+            onAmountMissing();
+          }
+        }}
       />
       {suggestions.length > 0 && (
         <ChipRow key={type}>

@@ -1,4 +1,4 @@
-import type { Weekday } from '../../domain/localDate';
+import type { LocalDate, Weekday } from '../../domain/localDate';
 
 interface ReminderSettingsTable {
   id: 1;
@@ -10,6 +10,13 @@ interface ReminderSettingsTable {
   hour: number;
 }
 
+/** The nudges handed to the system. One whose `fire_at` is past has fired. */
+interface ScheduledNudgeTable {
+  date: LocalDate;
+  fire_at: string;
+}
+
 export interface ReminderTables {
   reminder_settings: ReminderSettingsTable;
+  scheduled_nudge: ScheduledNudgeTable;
 }

@@ -9,4 +9,9 @@ export const REMINDER_STATEMENTS = [
   ) STRICT`,
 
   'INSERT INTO reminder_settings (id) VALUES (1)',
+
+  `CREATE TABLE scheduled_nudge (
+    date TEXT PRIMARY KEY CHECK (date IS date(date)),
+    fire_at TEXT NOT NULL
+  ) STRICT`,
 ];

@@ -13,7 +13,10 @@ export interface FakeAppLifecycle extends AppLifecycle {
 }
 
 export function createFakeClock(switches: SwitchStore): Clock {
-  return { getNow: () => new Date(switches.getValues().now ?? Date.now()) };
+  return {
+    getNow: () => new Date(switches.getValues().now ?? Date.now()),
+    getMonotonicMs: () => performance.now(),
+  };
 }
 
 export function createFakeLocalization(switches: SwitchStore): Localization {

@@ -3,6 +3,8 @@ import type { Unsubscribe } from './emitter';
 
 export interface Clock {
   getNow(): Date;
+  /** Counts from an arbitrary origin, and ignores changes of the time setting. */
+  getMonotonicMs(): number;
 }
 
 export interface Localization {

@@ -1,1 +1,6 @@
-export const crash = {} as const;
+export const crash = {
+  title: 'Something went wrong',
+  message:
+    "Salejot had to stop. Everything you've saved is still on this phone.",
+  restart: 'Open Salejot again',
+} as const;

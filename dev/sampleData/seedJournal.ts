@@ -2,6 +2,7 @@ import { saveEntitlement } from '../../src/db/entitlement/entitlement';
 import { insertEntries } from '../../src/db/entries/insertEntries';
 import { recordTitleUse } from '../../src/db/entries/recentTitles';
 import { saveBusinessProfile } from '../../src/db/profile/businessProfile';
+import { updateReminderSettings } from '../../src/db/reminders/reminderSettings';
 import type { JournalDatabase } from '../../src/db/schema';
 import { runInTransaction } from '../../src/db/transaction';
 import type { BusinessProfile, Logo } from '../../src/domain/businessProfile';
@@ -41,6 +42,8 @@ export async function seedJournal(
         ...profile,
       });
       await saveBusinessProfile(transaction, fullProfile, logo);
+      // Declines the reminders offer, which would cover the first screen.
+      await updateReminderSettings(transaction, {});
     }
     await insertEntries(transaction, fullEntries, now);
     for (const entry of fullEntries.slice(-RECENT_ENTRY_COUNT)) {

@@ -1,12 +1,12 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactNode, useEffect, useId } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useId } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { MOTION_DURATION_MS } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/ThemeContext';
 import { useAnnouncement } from '../useAnnouncement';
 import { useBackButton } from '../useBackButton';
-import { useOverlayRegistration } from './OverlayHost';
+import { useOverlayRegistry } from './OverlayHost';
 
 interface OverlayProps {
   label: string;
@@ -27,14 +27,15 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const styles = useStyles();
-  const registerOverlay = useOverlayRegistration();
+  const { registerOverlay } = useOverlayRegistry();
+  const closeOverlay = useEffectEvent(onClose);
   // The host renders its portals as a list, without adding keys.
   const portalKey = useId();
   useAnnouncement(label);
   useBackButton(onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    return registerOverlay();
+    return registerOverlay(() => closeOverlay());
   }, [registerOverlay]);
 
   return (

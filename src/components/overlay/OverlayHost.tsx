@@ -2,20 +2,25 @@ import { PortalProvider } from '@gorhom/portal';
 import {
   type PropsWithChildren,
   type ReactNode,
-  useCallback,
+  useMemo,
   useState,
 } from 'react';
 import { View } from 'react-native';
+import { createEmitter, type Unsubscribe } from '../../services/emitter';
 import { createRequiredContext } from '../../services/requiredContext';
 import { createThemedStyles } from '../../styles/ThemeContext';
 
-/** Marks an overlay as open, until the returned function is called. */
-type RegisterOverlay = () => () => void;
+interface OverlayRegistry {
+  /** Marks an overlay as open, until the returned function is called. */
+  registerOverlay(onClose: () => void): Unsubscribe;
+  /** Calls `onClose` of every open overlay. */
+  closeOverlays(): void;
+}
 
-const [OverlayContext, useOverlayRegistration] =
-  createRequiredContext<RegisterOverlay>('OverlayContext');
+const [OverlayContext, useOverlayRegistry] =
+  createRequiredContext<OverlayRegistry>('OverlayContext');
 
-export { useOverlayRegistration };
+export { useOverlayRegistry };
 
 /**
  * Draws sheets, dialogs and the snackbar above `children`, and hides
@@ -25,13 +30,23 @@ export { useOverlayRegistration };
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const [openOverlayCount, setOpenOverlayCount] = useState(0);
-  const registerOverlay = useCallback<RegisterOverlay>(() => {
-    setOpenOverlayCount(count => count + 1);
-    return () => setOpenOverlayCount(count => count - 1);
+  const registry = useMemo((): OverlayRegistry => {
+    const closeRequests = createEmitter();
+    return {
+      registerOverlay(onClose) {
+        const unsubscribe = closeRequests.subscribe(onClose);
+        setOpenOverlayCount(count => count + 1);
+        return () => {
+          unsubscribe();
+          setOpenOverlayCount(count => count - 1);
+        };
+      },
+      closeOverlays: closeRequests.emit,
+    };
   }, []);
 
   return (
-    <OverlayContext value={registerOverlay}>
+    <OverlayContext value={registry}>
       <PortalProvider>
         <View
           aria-hidden={openOverlayCount > 0}

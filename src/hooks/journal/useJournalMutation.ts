@@ -11,8 +11,8 @@ export type JournalMutation<Input = void, Result = void> = UseMutationResult<
 
 /**
  * The way to write to the journal. The mutation settles after every journal
- * query, totals and reminders included, has run again. A rejection is reported
- * as a fault, so `writeData` returns an expected refusal as a value.
+ * query has run again. A rejection is reported as a fault, so `writeData`
+ * returns an expected refusal as a value.
  */
 export function useJournalMutation<Input = void, Result = void>(
   writeData: (scope: JournalScope, input: Input) => Promise<Result>,

@@ -25,7 +25,7 @@ export const receipt = {
   },
   item: {
     description: 'Item {{position}} description',
-    descriptionPlaceholder: 'What did you sell?',
+    descriptionPlaceholder: 'Item name',
     quantity: 'Item {{position}} quantity',
     quantityPlaceholder: 'Qty',
     unitPrice: 'Item {{position}} unit price',

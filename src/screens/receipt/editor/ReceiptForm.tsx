@@ -16,11 +16,15 @@ import {
 } from '../../../domain/receipt/receiptForm';
 import { useCalendar } from '../../../hooks/locale/useCalendar';
 import { useMoney } from '../../../hooks/locale/useMoney';
+import { minHeight, spacing } from '../../../styles/metrics';
 import { useReceiptNavigation } from '../useReceiptNavigation';
 import { describeReceiptErrors } from './errorMessages';
 import { ReceiptFormFields } from './ReceiptFormFields';
 import { TotalBar } from './TotalBar';
 import { useConfirmedSave } from './useConfirmedSave';
+
+/** Suggestions show below a field, where the keyboard would cover them. */
+const SUGGESTION_ROW_HEIGHT = minHeight.chip + spacing.xxl;
 
 /** Saves the sale with its receipt, then opens the preview. */
 export function ReceiptForm({
@@ -94,7 +98,8 @@ export function ReceiptForm({
         <ScrollScreen
           header={<BackHeader title={title} />}
           actions={<TotalBar context={context} />}
-          actionBarColor="surface">
+          actionBarColor="surface"
+          keyboardOffset={SUGGESTION_ROW_HEIGHT}>
           <ReceiptFormFields />
           <FormSpy
             subscription={{ dirty: true }}

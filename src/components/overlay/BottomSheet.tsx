@@ -16,6 +16,8 @@ interface BottomSheetProps {
   isHeaderHidden?: boolean;
   /** Takes the whole height, and leaves scrolling and padding to `children`. */
   isFullHeight?: boolean;
+  /** Stays in view below `children` while they scroll. */
+  actions?: ReactNode;
   onClose(): void;
   children: ReactNode;
 }
@@ -25,6 +27,7 @@ export function BottomSheet({
   title,
   isHeaderHidden = false,
   isFullHeight = false,
+  actions,
   onClose,
   children,
 }: BottomSheetProps): ReactNode {
@@ -32,6 +35,7 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const heightStyle = isFullHeight ? styles.fullHeight : styles.contentHeight;
+  const bottomInsetStyle = { paddingBottom: insets.bottom + spacing.md };
 
   return (
     <Overlay label={title} alignment="flex-end" onClose={onClose}>
@@ -63,10 +67,15 @@ export function BottomSheet({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
-                { paddingBottom: insets.bottom + spacing.md },
+                !actions && bottomInsetStyle,
               ]}>
               {children}
             </ScrollView>
+          )}
+          {actions && (
+            <View style={[styles.content, styles.actions, bottomInsetStyle]}>
+              {actions}
+            </View>
           )}
         </Animated.View>
       </KeyboardStickyView>
@@ -92,4 +101,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  actions: { paddingTop: spacing.md },
 }));

@@ -33,7 +33,7 @@ export const lock = {
   },
   locked: {
     title: 'Your journal is locked',
-    message: 'Open it with your fingerprint, face or phone passcode.',
+    message: 'Use your fingerprint, face or passcode.',
     unlock: 'Unlock',
     unverified: "Your phone didn't confirm it's you. Try again.",
     unavailable:
@@ -43,7 +43,7 @@ export const lock = {
     label: 'Sign in with your password',
     title: 'Sign in again?',
     message:
-      "You'll be signed out first, and will need your Salejot password and the internet. Your journal stays on this phone. Once you're in, you can turn off app lock in Settings.",
+      "You'll need your Salejot password and the internet. Your journal stays on this phone, and you can then turn off app lock in Settings.",
     confirm: 'Sign out and continue',
   },
 } as const;

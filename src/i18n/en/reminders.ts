@@ -6,14 +6,14 @@ export const reminders = {
   loadFailed: "Couldn't load your reminders.",
   denied: 'Reminders stay off until you allow notifications.',
   blocked:
-    "Notifications are off for Salejot. Allow them in your phone's settings to get reminders.",
+    "Notifications are off for Salejot. Allow them in your phone's settings.",
   openSystemSettings: 'Open phone settings',
   offer: {
     title: 'First entry logged',
     message: 'Want a little help keeping it up?',
     accept: 'Turn on reminders',
     decline: 'Not now',
-    accepted: 'Reminders are on. You can change them in Settings.',
+    accepted: 'Reminders are on. Change them in Settings.',
   },
   summaryTime: {
     title: 'Summary day and time',

@@ -3,6 +3,7 @@ import { expectSocketCount } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { fillField, pressButton } from '../../../dev/testing/userActions';
 import { getJournalDatabaseName } from '../../workflows/journal';
+import { enableAppLock, isAppLockEnabled } from '../../workflows/lock/appLock';
 import { BackupScreen } from '../backup/BackupScreen';
 
 async function openDeleteAccount() {
@@ -33,6 +34,17 @@ test('deletes the account and the journal', async () => {
 
   await expectJournalDeleted(app);
   expect(app.accountsServer.findAccountByEmail(app.user.email)).toBeUndefined();
+});
+
+test('removes the app lock setting from the keystore', async () => {
+  const { services, user } = await openDeleteAccount();
+  await enableAppLock(services, user.id);
+
+  await submitPassword(user.password);
+
+  await waitFor(async () =>
+    expect(await isAppLockEnabled(services, user.id)).toBe(false),
+  );
 });
 
 test('the response alone confirms the deletion', async () => {

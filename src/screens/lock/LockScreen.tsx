@@ -9,6 +9,7 @@ import { useBackButton } from '../../components/useBackButton';
 import { useUnlockPrompt } from '../../hooks/lock/useUnlockPrompt';
 import { useSignOut } from '../../hooks/session/useSignOut';
 import { spacing } from '../../styles/metrics';
+import { Ribbon } from '../auth/Ribbon';
 import { Wordmark } from '../auth/Wordmark';
 
 export function LockScreen(): ReactNode {
@@ -34,9 +35,12 @@ export function LockScreen(): ReactNode {
   return (
     <MessageScreen
       header={
-        <View style={styles.header}>
-          <Wordmark />
-        </View>
+        <>
+          <Ribbon variant="faint" />
+          <View style={styles.header}>
+            <Wordmark />
+          </View>
+        </>
       }
       icon="lock"
       title={t('lock.locked.title')}

@@ -40,7 +40,24 @@ export function SummaryTimeSheet({
   const isNarrow = width / fontScale < MIN_FULL_GRID_WIDTH;
 
   return (
-    <BottomSheet title={t('reminders.summaryTime.title')} onClose={onClose}>
+    <BottomSheet
+      title={t('reminders.summaryTime.title')}
+      onClose={onClose}
+      actions={
+        <>
+          {' '}
+          {update.isError && (
+            <Banner tone="danger" message={t('shared.saveFailed')} />
+          )}
+          <Button
+            label={t('shared.save')}
+            isBusy={update.isPending}
+            onPress={() =>
+              update.mutate({ weeklyDay, hour }, { onSuccess: onClose })
+            }
+          />
+        </>
+      }>
       <AppText color="textSecondary">
         {t('reminders.summaryTime.message')}
       </AppText>
@@ -61,16 +78,6 @@ export function SummaryTimeSheet({
         options={hourOptions}
         selectedValue={hour}
         onSelect={setHour}
-      />
-      {update.isError && (
-        <Banner tone="danger" message={t('shared.saveFailed')} />
-      )}
-      <Button
-        label={t('shared.save')}
-        isBusy={update.isPending}
-        onPress={() =>
-          update.mutate({ weeklyDay, hour }, { onSuccess: onClose })
-        }
       />
     </BottomSheet>
   );

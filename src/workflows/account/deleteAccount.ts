@@ -1,6 +1,7 @@
 import type { Services } from '../../services/Services';
 import { selectUser, sessionEnded } from '../../store/sessionSlice';
 import { deleteJournal } from '../journal';
+import { disableAppLock } from '../lock/appLock';
 import { endSession } from '../session/endSession';
 import type { SessionScope } from '../session/sessionScope';
 
@@ -22,6 +23,9 @@ export async function deleteAccount(
       store.dispatch(sessionEnded({ reason: 'journal_deletion_failed' }));
     }
   }
+  await disableAppLock(services, userId).catch(
+    services.crashReporter.reportError,
+  );
 }
 
 /**

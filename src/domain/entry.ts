@@ -2,6 +2,8 @@ import type { DateRange, LocalDate } from './localDate';
 
 export type EntryType = 'in' | 'out';
 
+export const ENTRY_TYPES: readonly EntryType[] = ['in', 'out'];
+
 /** 999,999,999.99 */
 export const MAX_AMOUNT_MINOR = 99_999_999_999;
 export const MAX_TITLE_LENGTH = 60;

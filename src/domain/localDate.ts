@@ -49,6 +49,14 @@ export function countDays({ start, end }: DateRange): number {
   return differenceInCalendarDays(toLocalNoon(end), toLocalNoon(start)) + 1;
 }
 
+export function getEarlierDate(left: LocalDate, right: LocalDate): LocalDate {
+  return left < right ? left : right;
+}
+
+export function getLaterDate(left: LocalDate, right: LocalDate): LocalDate {
+  return left > right ? left : right;
+}
+
 export function isInRange(date: LocalDate, range: DateRange): boolean {
   return range.start <= date && date <= range.end;
 }

@@ -29,6 +29,13 @@ export function calculateProfit({
   return inMinor - outMinor;
 }
 
+export function getTypeTotal(
+  totals: Pick<Totals, 'inMinor' | 'outMinor'>,
+  type: EntryType,
+): bigint {
+  return type === 'in' ? totals.inMinor : totals.outMinor;
+}
+
 export function sumTotals(parts: readonly Totals[]): Totals {
   const sum: Totals = { inMinor: 0n, outMinor: 0n, entryCount: 0 };
   for (const part of parts) {

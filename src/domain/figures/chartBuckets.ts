@@ -2,6 +2,8 @@ import {
   addDaysToDate,
   countDays,
   type DateRange,
+  getEarlierDate,
+  getLaterDate,
   getMonthRange,
   getWeekRange,
   type LocalDate,
@@ -9,7 +11,6 @@ import {
 } from '../localDate';
 import type { Calendar } from '../periods';
 import { type DailyTotals, sumTotals, type Totals } from '../totals';
-import { getEarlierDate, getLaterDate } from './dateOrder';
 
 const MAX_DAILY_RANGE_DAYS = 14;
 const MAX_WEEKLY_RANGE_DAYS = 92;

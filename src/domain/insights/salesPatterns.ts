@@ -1,9 +1,10 @@
-import { getEarlierDate, getLaterDate } from '../figures/dateOrder';
 import { divideRounded, findMaxAmount } from '../figures/ratios';
 import {
   addDaysToDate,
   countDays,
   type DateRange,
+  getEarlierDate,
+  getLaterDate,
   getWeekday,
   getWeekRange,
   type LocalDate,

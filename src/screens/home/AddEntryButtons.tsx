@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { ENTRY_TYPES } from '../../domain/figures/typeTotals';
+import { ENTRY_TYPES } from '../../domain/entry';
 
 export function AddEntryButtons(): ReactNode {
   const { t } = useTranslation();

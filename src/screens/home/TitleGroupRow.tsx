@@ -10,6 +10,7 @@ import type { DateRange } from '../../domain/localDate';
 import type { TitleGroup } from '../../domain/totals';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { spacing } from '../../styles/metrics';
+import { textVariants } from '../../styles/typography';
 import { ENTRY_TYPE_STYLES } from './entryTypeStyles';
 import { SplitRow } from './SplitRow';
 import { useOpenActivity } from './useOpenActivity';
@@ -50,7 +51,10 @@ export function TitleGroupRow({
             weight="medium"
             style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             {title}{' '}
-            <AppText variant="caption" color="textSecondary">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              style={styles.share}>
               {share}
             </AppText>
           </AppText>
@@ -79,5 +83,7 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, gap: 6 },
   title: { flexGrow: 1, maxWidth: '100%' },
+  // Nested text would otherwise impose its smaller line height on the title.
+  share: { lineHeight: textVariants.body.lineHeight },
   amount: { flexShrink: 1 },
 });

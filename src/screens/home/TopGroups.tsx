@@ -5,7 +5,7 @@ import { Chip } from '../../components/Chip';
 import { RowGroup } from '../../components/list/RowGroup';
 import type { EntryType } from '../../domain/entry';
 import type { CurrentOverview } from '../../domain/figures/overview';
-import { getTypeTotal } from '../../domain/figures/typeTotals';
+import { getTypeTotal } from '../../domain/totals';
 import { Section } from './Section';
 import { TitleGroupRow } from './TitleGroupRow';
 

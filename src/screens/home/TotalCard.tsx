@@ -11,7 +11,7 @@ import { Tag } from '../../components/Tag';
 import type { EntryType } from '../../domain/entry';
 import type { Overview } from '../../domain/figures/overview';
 import { calculatePercentChange } from '../../domain/figures/ratios';
-import { getTypeTotal } from '../../domain/figures/typeTotals';
+import { getTypeTotal } from '../../domain/totals';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { spacing } from '../../styles/metrics';
 import { ENTRY_TYPE_STYLES } from './entryTypeStyles';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ENTRY_TYPES } from '../../domain/entry';
 import type { Overview } from '../../domain/figures/overview';
-import { ENTRY_TYPES } from '../../domain/figures/typeTotals';
 import { spacing } from '../../styles/metrics';
 import { StaleTheme } from './StaleTheme';
 import { TotalCard } from './TotalCard';

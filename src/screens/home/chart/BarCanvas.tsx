@@ -10,7 +10,7 @@ import {
 import type { EntryType } from '../../../domain/entry';
 import type { ChartBucket } from '../../../domain/figures/chartBuckets';
 import { calculateFraction } from '../../../domain/figures/ratios';
-import { getTypeTotal } from '../../../domain/figures/typeTotals';
+import { getTypeTotal } from '../../../domain/totals';
 import { MOTION_DURATION_MS } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/ThemeContext';
 import { ENTRY_TYPE_STYLES } from '../entryTypeStyles';

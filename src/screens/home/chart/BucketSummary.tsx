@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { ENTRY_TYPES } from '../../../domain/entry';
 import type {
   BucketUnit,
   ChartBucket,
 } from '../../../domain/figures/chartBuckets';
-import { ENTRY_TYPES, getTypeTotal } from '../../../domain/figures/typeTotals';
+import { getTypeTotal } from '../../../domain/totals';
 import { useMoney } from '../../../hooks/locale/useMoney';
 import { spacing } from '../../../styles/metrics';
 import { ENTRY_TYPE_STYLES } from '../entryTypeStyles';

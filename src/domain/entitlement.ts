@@ -16,3 +16,10 @@ export function isProActive(entitlement: Entitlement, now: Date): boolean {
     new Date(entitlement.proExpiresAt) > now
   );
 }
+
+export function isSameEntitlement(
+  left: Entitlement,
+  right: Entitlement,
+): boolean {
+  return left.plan === right.plan && left.proExpiresAt === right.proExpiresAt;
+}

@@ -54,6 +54,8 @@ export type StackParamList = {
   RecentlyDeleted: undefined;
 };
 
+export type PaywallReason = StackParamList['Paywall']['reason'];
+
 export type StackScreenProps<Name extends keyof StackParamList> =
   NativeStackScreenProps<StackParamList, Name>;
 

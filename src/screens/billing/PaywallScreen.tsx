@@ -1,11 +1,103 @@
-import type { ReactNode } from 'react';
-import { BackHeader } from '../../components/layout/BackHeader';
-import { Screen } from '../../components/layout/Screen';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { EdgeToEdgeScrollView } from '../../components/layout/EdgeToEdgeScrollView';
+import { MessageScreen } from '../../components/layout/MessageScreen';
+import { useIsPro } from '../../hooks/billing/useEntitlement';
+import { useProActivation } from '../../hooks/billing/useProActivation';
+import { useProducts } from '../../hooks/billing/useProducts';
+import type { PaywallReason, StackScreenProps } from '../../navigation/routes';
+import type { ProductId } from '../../services/billing';
+import { spacing } from '../../styles/metrics';
+import { BenefitList } from './BenefitList';
+import { PaywallHeader } from './PaywallHeader';
+import { ProductOptions, ProductOptionsShimmer } from './ProductOptions';
+import { PurchaseActions } from './PurchaseActions';
+import { StoreNotice } from './StoreNotice';
 
-export function PaywallScreen(): ReactNode {
+export function PaywallScreen({
+  navigation,
+  route: { params },
+}: StackScreenProps<'Paywall'>): ReactNode {
+  const { t } = useTranslation();
+  const isPro = useIsPro();
+
+  function leavePaywall(): void {
+    if (params.reason === 'statement') {
+      navigation.replace('StatementExport', { range: params.range });
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  if (!isPro) {
+    return <ProOffer reason={params.reason} onClose={navigation.goBack} />;
+  }
   return (
-    <Screen>
-      <BackHeader />
-    </Screen>
+    <MessageScreen
+      icon="bolt"
+      title={t('billing.success.title')}
+      message={t(`billing.success.${params.reason}.message`)}>
+      <Button
+        label={t(`billing.success.${params.reason}.action`)}
+        onPress={leavePaywall}
+      />
+    </MessageScreen>
   );
 }
+
+interface ProOfferProps {
+  reason: PaywallReason;
+  onClose(): void;
+}
+
+function ProOffer({ reason, onClose }: ProOfferProps): ReactNode {
+  const { t } = useTranslation();
+  const { status, products, refetch } = useProducts();
+  const activation = useProActivation();
+  const [selectedId, setSelectedId] = useState<ProductId>('yearly');
+  const product = products.find(({ id }) => id === selectedId) ?? products[0];
+  const hasNotice = status !== 'loading' && status !== 'available';
+
+  return (
+    <View style={styles.screen}>
+      <EdgeToEdgeScrollView backgroundColor="surface">
+        <PaywallHeader reason={reason} onClose={onClose} />
+        <View style={styles.content}>
+          <BenefitList />
+          {hasNotice && <StoreNotice status={status} />}
+          {status === 'loading' && <ProductOptionsShimmer />}
+          {product && (
+            <ProductOptions
+              products={products}
+              selectedId={product.id}
+              isDisabled={activation.isPurchasing}
+              onSelect={setSelectedId}
+            />
+          )}
+        </View>
+      </EdgeToEdgeScrollView>
+      <ActionBar backgroundColor="surface">
+        {status === 'failed' && (
+          <Button label={t('shared.retry')} onPress={refetch} />
+        )}
+        {hasNotice ? (
+          <Button
+            variant="secondary"
+            label={t('billing.paywall.notNow')}
+            onPress={onClose}
+          />
+        ) : (
+          <PurchaseActions product={product} activation={activation} />
+        )}
+      </ActionBar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { gap: spacing.xl, padding: spacing.gutter },
+});

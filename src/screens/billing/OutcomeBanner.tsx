@@ -1,0 +1,28 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import type { ActivationOutcome } from '../../hooks/billing/useProActivation';
+
+type BannerTone = ComponentProps<typeof Banner>['tone'];
+
+const TONES: Record<ActivationOutcome, BannerTone> = {
+  activated: 'success',
+  cancelled: 'info',
+  nothingToRestore: 'info',
+  offline: 'warning',
+  timedOut: 'warning',
+  purchaseFailed: 'danger',
+  restoreFailed: 'danger',
+  saveFailed: 'danger',
+};
+
+export function OutcomeBanner({
+  outcome,
+}: {
+  outcome: ActivationOutcome;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Banner tone={TONES[outcome]} message={t(`billing.outcomes.${outcome}`)} />
+  );
+}

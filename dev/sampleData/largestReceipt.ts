@@ -7,7 +7,8 @@ import {
 import { truncateText } from '../../src/domain/userText';
 import type { ReceiptSeed } from './seedReceipt';
 
-const DESCRIPTION_PATTERNS = [
+/** Wide glyphs and scripts, with and without break opportunities. */
+export const WIDE_TEXT_PATTERNS = [
   'Three-tier celebration cake with sugar flowers ',
   'W',
   '翻訳料と校正料',
@@ -29,8 +30,7 @@ export const LARGEST_RECEIPT: ReceiptSeed = {
     MAX_CUSTOMER_NAME_LENGTH,
   ),
   items: Array.from({ length: MAX_ITEM_COUNT }, (_, index) => {
-    const pattern =
-      DESCRIPTION_PATTERNS[index % DESCRIPTION_PATTERNS.length] ?? '';
+    const pattern = WIDE_TEXT_PATTERNS[index % WIDE_TEXT_PATTERNS.length] ?? '';
     const suffix = ` #${index + 1}`;
     return {
       description:

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { extractText } from 'unpdf';
 
 /**
@@ -20,4 +20,11 @@ export async function printPdfPages(
   const { text } = await extractText(new Uint8Array(pdf));
   // Fonts map ligatures and some ideographs to compatibility characters.
   return text.map(pageText => pageText.normalize('NFKC'));
+}
+
+/** A page that overflows would move its footer to an additional PDF page. */
+export function expectNoPageOverflow(pageTexts: string[]) {
+  pageTexts.forEach((pageText, index) => {
+    expect(pageText).toContain(`Page ${index + 1} of ${pageTexts.length}`);
+  });
 }

@@ -1,6 +1,11 @@
 import type { PageSize } from '../domain/region';
 import { LIGHT_THEME } from '../styles/themes';
-import { FOOTER_HEIGHT, getContentSize, PAGE_MARGIN } from './pageLayout';
+import {
+  BOX_INSET,
+  FOOTER_HEIGHT,
+  getContentSize,
+  PAGE_MARGIN,
+} from './pageLayout';
 import { CELL_PADDING, COLUMN_GAP } from './table';
 import { FONTS } from './textMetrics';
 
@@ -43,6 +48,15 @@ export function createDocumentStyles(pageSize: PageSize): string {
       font-weight: 600;
     }
     td { border-bottom: 1px solid ${colors.border}; }
+    .box {
+      padding: ${BOX_INSET - 1}pt;
+      border: 1pt solid ${colors.border};
+      border-radius: 12pt;
+    }
+    .box.emphasized {
+      padding: ${BOX_INSET - 1.5}pt;
+      border: 1.5pt solid ${colors.textPrimary};
+    }
     .columns { display: flex; justify-content: space-between; }
     .left { text-align: left; }
     .right { text-align: right; }

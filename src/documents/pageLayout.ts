@@ -2,6 +2,8 @@ import type { PageSize } from '../domain/region';
 
 export const PAGE_MARGIN = 44;
 export const FOOTER_HEIGHT = 28;
+/** From the outer edge of a box to its text: the border and the padding. */
+export const BOX_INSET = 14;
 
 /**
  * Not part of any element: it absorbs a renderer's rounding or a low height

@@ -1,4 +1,5 @@
 import type { PageSize } from '../domain/region';
+import { type Task, visitInSteps } from '../domain/task';
 import { i18n } from '../i18n/i18n';
 import { createDocumentStyles } from './documentStyles';
 import { html, type Html } from './html';
@@ -9,6 +10,8 @@ import { renderBlocks } from './table';
 /** Android's renderer would otherwise run scripts and load files. */
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
+
+const PAGES_PER_STEP = 25;
 
 interface DocumentDefinition {
   /** The title in the PDF's metadata. */
@@ -27,21 +30,27 @@ interface DocumentDefinition {
  * Returns the HTML for `PdfRenderer`, with one element for each page. iOS cuts
  * rows and does not repeat a table's head when it breaks pages itself.
  */
-export function renderDocument({
+export function* renderDocument({
   title,
   pageSize,
   styles = '',
   blocks,
   runningHeader,
   footer,
-}: DocumentDefinition): string {
+}: DocumentDefinition): Task<string> {
   const styleSheet: Html = {
     markup: `<style>${createDocumentStyles(pageSize)}${styles}</style>`,
   };
   const { height } = getContentSize(pageSize);
   const pages = paginateBlocks(blocks, height, runningHeader);
-  const pageElements = pages.map((page, index) =>
-    renderPage(page, footer, formatPageLabel(index, pages.length)),
+  const pageElements: Html[] = [];
+  yield* visitInSteps(
+    pages,
+    page => {
+      const pageLabel = formatPageLabel(pageElements.length, pages.length);
+      pageElements.push(renderPage(page, footer, pageLabel));
+    },
+    PAGES_PER_STEP,
   );
   return html`<!doctype html>
     <html lang="${i18n.language}">

@@ -1,11 +1,12 @@
 import { html, type Html } from './html';
 import type { Block } from './pagination';
-import { estimateTextHeight, FONTS } from './textMetrics';
+import { estimateTextHeight, estimateTextWidth, FONTS } from './textMetrics';
 
 /** Above and below a cell's text. */
 export const CELL_PADDING = 6.5;
 export const COLUMN_GAP = 12;
 const BORDER_WIDTH = 1;
+const MIN_NUMBER_COLUMN_WIDTH = 72;
 
 export interface TableColumn {
   label: string;
@@ -31,6 +32,21 @@ export function defineTable(columns: readonly TableColumn[]): CreateRow {
     height: estimateRowHeight(columns, cells),
     tableHead,
   });
+}
+
+/** Returns a right-aligned column in which none of `cells` wraps. */
+export function createNumberColumn(
+  label: string,
+  cells: string[],
+): TableColumn {
+  const cellWidths = cells.map(
+    cell => Math.ceil(estimateTextWidth(cell, FONTS.body)) + COLUMN_GAP,
+  );
+  return {
+    label,
+    width: Math.max(MIN_NUMBER_COLUMN_WIDTH, ...cellWidths),
+    align: 'right',
+  };
 }
 
 /** Renders one page's blocks, with a table around each run of rows. */

@@ -4,17 +4,18 @@
  */
 export type Task<Result> = Generator<number, Result, void>;
 
-const ITEMS_PER_STEP = 500;
+const DEFAULT_ITEMS_PER_STEP = 500;
 
 export function* visitInSteps<Item>(
   items: readonly Item[],
   visitItem: (item: Item) => void,
+  itemsPerStep = DEFAULT_ITEMS_PER_STEP,
 ): Task<void> {
-  for (let offset = 0; offset < items.length; offset += ITEMS_PER_STEP) {
+  for (let offset = 0; offset < items.length; offset += itemsPerStep) {
     if (offset > 0) {
       yield offset / items.length;
     }
-    items.slice(offset, offset + ITEMS_PER_STEP).forEach(visitItem);
+    items.slice(offset, offset + itemsPerStep).forEach(visitItem);
   }
 }
 

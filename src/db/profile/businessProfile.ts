@@ -20,6 +20,16 @@ export async function getBusinessProfile(
   return profile ?? null;
 }
 
+export async function requireBusinessProfile(
+  database: JournalDatabase,
+): Promise<BusinessProfile> {
+  const profile = await getBusinessProfile(database);
+  if (profile === null) {
+    throw new Error('The journal has no business_profile row');
+  }
+  return profile;
+}
+
 /**
  * Stores `profile`, with `newLogo` if `profile.logoId` is not stored yet.
  * Returns the ids of the logos that this left unused and deleted.

@@ -1,9 +1,8 @@
 import type { NotNull } from 'kysely';
-import type { BusinessProfile } from '../../domain/businessProfile';
 import { isProActive } from '../../domain/entitlement';
 import type { IssueDetails } from '../../domain/receipt/receipt';
 import { getEntitlement } from '../entitlement/entitlement';
-import { getBusinessProfile } from '../profile/businessProfile';
+import { requireBusinessProfile } from '../profile/businessProfile';
 import type { JournalDatabase } from '../schema';
 
 /** Returns the details that a receipt would get if it were issued at `now`. */
@@ -62,14 +61,4 @@ export async function copyBusinessDetails(
     })
     .where('entry_id', '=', entryId)
     .execute();
-}
-
-async function requireBusinessProfile(
-  database: JournalDatabase,
-): Promise<BusinessProfile> {
-  const profile = await getBusinessProfile(database);
-  if (profile === null) {
-    throw new Error('A receipt requires a business_profile row');
-  }
-  return profile;
 }

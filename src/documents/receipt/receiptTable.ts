@@ -1,12 +1,9 @@
 import { i18n } from '../../i18n/i18n';
 import { html } from '../html';
 import { type Block, joinBlocks } from '../pagination';
-import { COLUMN_GAP, defineTable, type TableColumn } from '../table';
-import { estimateTextWidth, FONTS } from '../textMetrics';
+import { createNumberColumn, defineTable, type TableColumn } from '../table';
 import { TOTAL_ROW_HEIGHT } from './receiptStyles';
 import type { ReceiptLine, ReceiptViewModel } from './receiptViewModel';
-
-const MIN_NUMBER_COLUMN_WIDTH = 72;
 
 /** Returns the rows of the lines. The total stays on the page of the last. */
 export function createReceiptTable(
@@ -49,23 +46,12 @@ function createColumns(
   return [descriptionColumn, ...numberColumns];
 }
 
-function createNumberColumn(label: string, cells: string[]): TableColumn {
-  const cellWidths = cells.map(
-    cell => Math.ceil(estimateTextWidth(cell, FONTS.body)) + COLUMN_GAP,
-  );
-  return {
-    label,
-    width: Math.max(MIN_NUMBER_COLUMN_WIDTH, ...cellWidths),
-    align: 'right',
-  };
-}
-
 function createTotalRow(total: string, columnCount: number): Block {
   const label = i18n.t('receipt.document.total');
   return {
     content: html`<tr>
       <td class="total-cell" colspan="${columnCount}">
-        <div class="total strong">
+        <div class="box emphasized total strong">
           <p class="large">${label}</p>
           <p class="display"><bdi>${total}</bdi></p>
         </div>

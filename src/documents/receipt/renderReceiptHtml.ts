@@ -1,14 +1,15 @@
 import type { PageSize } from '../../domain/region';
+import { runTaskSync } from '../../domain/task';
 import { i18n } from '../../i18n/i18n';
 import { createBusinessHeader, createRunningHeader } from '../headers';
 import { html, type Html } from '../html';
-import { getContentSize } from '../pageLayout';
+import { BOX_INSET, getContentSize } from '../pageLayout';
 import { type Block, createSpacer, joinBlocks } from '../pagination';
 import { renderDocument } from '../renderDocument';
 import { COLUMN_GAP } from '../table';
 import { estimateTextHeight, FONTS } from '../textMetrics';
 import { APP_MARK_DATA_URI } from './appMarkImage';
-import { BOX_INSET, RECEIPT_STYLES } from './receiptStyles';
+import { RECEIPT_STYLES } from './receiptStyles';
 import { createReceiptTable } from './receiptTable';
 import type { ReceiptDetail, ReceiptViewModel } from './receiptViewModel';
 
@@ -24,7 +25,7 @@ export function renderReceiptHtml(
   const { width } = getContentSize(pageSize);
   const title = i18n.t('receipt.document.title');
   const reference = i18n.t('receipt.document.reference', { number });
-  return renderDocument({
+  const rendering = renderDocument({
     title: reference,
     pageSize,
     styles: RECEIPT_STYLES,
@@ -38,6 +39,7 @@ export function renderReceiptHtml(
     runningHeader: createRunningHeader(business.name, reference, width),
     footer: hasAppMark ? renderAppMark() : null,
   });
+  return runTaskSync(rendering);
 }
 
 function createDetailsRow(
@@ -64,7 +66,7 @@ function createDetailBox(
   const textWidth = width - 2 * BOX_INSET;
   const valueHeight = estimateTextHeight(value, FONTS.large, textWidth);
   return {
-    content: html`<div class="detail" style="width: ${width}pt">
+    content: html`<div class="box" style="width: ${width}pt">
       <p class="muted">${label}</p>
       <p class="large strong"><bdi>${value}</bdi></p>
     </div>`,

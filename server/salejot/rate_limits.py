@@ -2,18 +2,22 @@
 
 A decorator whose key reads the body goes below `input`, and one whose key reads the session
 goes below `login_required`.
+
+A request is counted atomically before its view runs. `deduct_when` would count it afterwards,
+which lets concurrent requests exceed the limit.
 """
 
 import hashlib
 import math
 import time
 from collections.abc import Callable
+from contextlib import suppress
 from ipaddress import IPv6Address, IPv6Network
 
 from flask import Response, current_app, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
-from werkzeug import Response as BaseResponse
+from redis import RedisError
 
 from salejot.schemas import normalize_email
 from salejot.sessions import get_current_session
@@ -46,10 +50,6 @@ def _get_user_key() -> str:
     return str(get_current_session().user_id)
 
 
-def _is_accepted(response: BaseResponse) -> bool:
-    return response.status_code == 202
-
-
 def _read_limit(config_key: str) -> Callable[[], str]:
     return lambda: current_app.config[config_key]
 
@@ -59,21 +59,26 @@ limiter = Limiter(key_func=_get_client_key)
 limit_signups = limiter.limit(_read_limit("SIGNUP_LIMIT_PER_CLIENT"))
 limit_logins = limiter.limit(_read_limit("LOGIN_LIMIT_PER_CLIENT"))
 limit_login_failures = limiter.limit(
-    _read_limit("LOGIN_FAILURE_LIMIT_PER_EMAIL_AND_CLIENT"),
-    key_func=_get_email_and_client_key,
-    deduct_when=lambda response: response.status_code == 401,
+    _read_limit("LOGIN_FAILURE_LIMIT_PER_EMAIL_AND_CLIENT"), key_func=_get_email_and_client_key
 )
 limit_resets_per_client = limiter.limit(_read_limit("RESET_LIMIT_PER_CLIENT"))
 limit_resets_per_email = limiter.limit(
-    _read_limit("RESET_LIMIT_PER_EMAIL"), key_func=_get_email_key, deduct_when=_is_accepted
+    _read_limit("RESET_LIMIT_PER_EMAIL"), key_func=_get_email_key
 )
 limit_reset_forms = limiter.limit(_read_limit("RESET_FORM_LIMIT_PER_CLIENT"))
 limit_password_checks = limiter.shared_limit(
     _read_limit("PASSWORD_CHECK_LIMIT_PER_USER"), scope="password-check", key_func=_get_user_key
 )
-limit_feedback = limiter.limit(
-    _read_limit("FEEDBACK_LIMIT_PER_USER"), key_func=_get_user_key, deduct_when=_is_accepted
-)
+limit_feedback = limiter.limit(_read_limit("FEEDBACK_LIMIT_PER_USER"), key_func=_get_user_key)
+
+
+def clear_email_count() -> None:
+    """Clear the current route's count for the request's email. Its per-client count remains."""
+    for limit in limiter.current_limits:
+        if _get_email_key() in limit.key:
+            # The count expires anyway, so a Redis failure must not change the response.
+            with suppress(RedisError):
+                limiter.limiter.storage.clear(limit.key)
 
 
 def add_retry_after_header(response: Response) -> Response:

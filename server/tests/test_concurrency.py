@@ -4,6 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import patch
 
 from salejot.passwords import check_password
+from tests.api_client import WRONG_PASSWORD
 
 REQUEST_COUNT = 8
 
@@ -42,6 +43,25 @@ def test_concurrent_password_changes_succeed_once(api, token):
     statuses = count_concurrent_statuses(lambda: api.change_password(token))
 
     assert statuses == {204: 1, 403: REQUEST_COUNT - 1}
+
+
+def test_concurrent_failed_logins_do_not_exceed_their_limit(api, token):
+    for _ in range(9):
+        api.log_in(password=WRONG_PASSWORD)
+
+    statuses = count_concurrent_statuses(lambda: api.log_in(password=WRONG_PASSWORD))
+
+    assert statuses == {401: 1, 429: REQUEST_COUNT - 1}
+
+
+def test_concurrent_reset_requests_do_not_exceed_their_limit(api, token):
+    assert count_concurrent_statuses(api.request_reset) == {202: 5, 429: REQUEST_COUNT - 5}
+
+
+def test_concurrent_feedback_requests_do_not_exceed_their_limit(api, token):
+    statuses = count_concurrent_statuses(lambda: api.send_feedback(token))
+
+    assert statuses == {202: 5, 429: REQUEST_COUNT - 5}
 
 
 def test_login_fails_if_the_password_changes_during_its_check(api, token, execute_sql):

@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import pytest
 
 from tests.api_client import EMAIL, OTHER_EMAIL, WRONG_PASSWORD, ApiClient, get_error
@@ -24,6 +26,32 @@ def test_refusal_has_a_retry_after_header(api):
 
 def test_successful_logins_do_not_count_as_failures(api, token):
     assert [api.log_in().status_code for _ in range(11)] == [200] * 11
+
+
+def test_successful_login_clears_the_failure_count(api, token):
+    fail_logins(api, count=9)
+    api.log_in()
+
+    assert fail_logins(api) == [401] * 10
+
+
+def test_login_to_another_account_keeps_the_failure_count(api):
+    api.sign_up(email=OTHER_EMAIL)
+    fail_logins(api)
+    api.log_in(email=OTHER_EMAIL)
+
+    assert api.log_in().status_code == 429
+
+
+def test_successful_logins_count_toward_the_client_limit(api, token):
+    assert [api.log_in().status_code for _ in range(101)] == [200] * 100 + [429]
+
+
+def test_login_refused_by_the_client_limit_does_not_count_as_a_failure(app, api, token):
+    with patch.dict(app.config, LOGIN_LIMIT_PER_CLIENT="1 per 5 minutes"):
+        fail_logins(api)
+
+    assert api.log_in().status_code == 200
 
 
 def test_failure_limit_applies_to_every_spelling_of_the_email(api):

@@ -1,5 +1,6 @@
 """Signup, login, logout and the request for a password reset."""
 
+import kombu.exceptions
 from apiflask import APIBlueprint, EmptySchema
 from flask import Response
 from flask_login import login_required
@@ -39,11 +40,12 @@ def sign_up(body: SignupRequest) -> SessionResponse:
 )
 @blueprint.input(LoginRequest, arg_name="body")
 @blueprint.output(SessionResponse)
-@rate_limits.limit_logins
 @rate_limits.limit_login_failures
+@rate_limits.limit_logins  # Checked first, so that its refusals do not count as failures.
 def log_in(body: LoginRequest) -> SessionResponse:
     """Create a session."""
     user, token = accounts.log_in(body.email, body.password)
+    rate_limits.clear_email_count()
     return SessionResponse(token=token, user=UserResponse.model_validate(user))
 
 
@@ -67,5 +69,10 @@ def log_out() -> Response:
 @rate_limits.limit_resets_per_email
 def request_password_reset(body: PasswordResetRequest) -> Response:
     """Mail a reset link. The response is the same whether or not the account exists."""
-    tasks.send_reset_mail.delay(body.email)
+    try:
+        tasks.send_reset_mail.delay(body.email)
+    except kombu.exceptions.OperationalError:
+        # Retries during a broker outage must not exhaust the daily limit.
+        rate_limits.clear_email_count()
+        raise
     return Response(status=202)

@@ -16,9 +16,9 @@ from salejot.json_body import JsonProvider, JsonRequest
 from salejot.openapi import init_openapi
 from salejot.rate_limits import add_retry_after_header, limiter
 from salejot.routes import account, auth, feedback, health, reset_page
-from salejot.routes.socket_connection import authenticate_socket
+from salejot.routes.socket_connection import authenticate_socket, restart_authentication_timer
 from salejot.sessions import authenticate_request
-from salejot.socket_limits import limit_websocket_input
+from salejot.socket_limits import limit_websockets
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
 
@@ -58,7 +58,7 @@ def create_app(config: Mapping[str, Any]) -> APIFlask:
     init_openapi(app)
 
     wsgi_app = ProxyFix(app.wsgi_app, x_for=app.config["TRUSTED_PROXY_COUNT"], x_proto=0)
-    app.wsgi_app = limit_websocket_input(wsgi_app)  # type: ignore[method-assign, assignment]
+    app.wsgi_app = limit_websockets(wsgi_app)  # type: ignore[method-assign, assignment]
     return app
 
 
@@ -77,6 +77,7 @@ def _init_extensions(app: APIFlask) -> None:
     socket_options = {"transports": ["websocket"], **app.config["SOCKETIO"]}
     socketio.init_app(app, **socket_options)
     socketio.on_event("connect", authenticate_socket)
+    socketio.on_event("disconnect", restart_authentication_timer)
 
 
 def _add_security_headers(response: Response) -> Response:

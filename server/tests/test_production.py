@@ -3,6 +3,7 @@
 Each gunicorn worker has its own port, so that a test chooses which one serves a request.
 """
 
+import json
 import subprocess
 import sys
 import uuid
@@ -26,6 +27,8 @@ from tests.api_client import PASSWORD, PRO_EXPIRES_AT, create_auth_headers
 from tests.mailbox import Mailbox
 
 pytestmark = pytest.mark.production
+
+CONNECT_PACKET_PREFIX = "40"
 
 
 @pytest.fixture(scope="module")
@@ -70,6 +73,11 @@ def token(first_url, credentials):
     return requests.post(f"{first_url}/auth/signup", json=credentials).json()["token"]
 
 
+@pytest.fixture
+def second_token(first_url, credentials, token):
+    return requests.post(f"{first_url}/auth/login", json=credentials).json()["token"]
+
+
 @contextmanager
 def connect_socket(base_url, token):
     """Yield the client and the list that collects its events."""
@@ -85,10 +93,26 @@ def connect_socket(base_url, token):
         client.disconnect()
 
 
-def open_websocket(base_url, origin):
+def open_websocket(base_url, origin=PUBLIC_URL):
     url = f"{base_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
     # The timeout is shorter than the 45 seconds after which a missed heartbeat closes the socket.
-    return websocket.create_connection(url, origin=origin, timeout=20)
+    return closing(websocket.create_connection(url, origin=origin, timeout=20))
+
+
+def authenticate_websocket(connection, token):
+    connection.recv()  # The Engine.IO handshake.
+    connection.send(CONNECT_PACKET_PREFIX + json.dumps({"token": token}))
+    assert connection.recv().startswith(CONNECT_PACKET_PREFIX)
+
+
+def assert_closed_by_server(connection):
+    with pytest.raises((websocket.WebSocketConnectionClosedException, ConnectionResetError)):
+        connection.recv()
+
+
+def update_plan(base_url, token):
+    body = {"plan": "pro", "proExpiresAt": PRO_EXPIRES_AT}
+    requests.put(f"{base_url}/account/plan", json=body, headers=create_auth_headers(token))
 
 
 def request_reset(base_url, credentials):
@@ -106,12 +130,9 @@ def receive_reset_token(deployment):
     return mailbox.get_reset_token()
 
 
-def test_socket_event_crosses_workers(first_url, second_url, credentials, token):
-    second_token = requests.post(f"{first_url}/auth/login", json=credentials).json()["token"]
-    body = {"plan": "pro", "proExpiresAt": PRO_EXPIRES_AT}
-
+def test_socket_event_crosses_workers(first_url, second_url, token, second_token):
     with connect_socket(first_url, second_token) as (_, events):
-        requests.put(f"{second_url}/account/plan", json=body, headers=create_auth_headers(token))
+        update_plan(second_url, token)
         wait_until(lambda: events, "an event")
 
     assert events == [("plan_changed",)]
@@ -191,14 +212,33 @@ def test_websocket_from_another_origin_is_refused(first_url):
         open_websocket(first_url, origin="http://localhost:5173")
 
 
-def test_websocket_is_closed_before_an_oversized_message_ends(first_url):
-    with closing(open_websocket(first_url, origin=PUBLIC_URL)) as connection:
-        connection.recv()  # The Engine.IO handshake.
+def test_websocket_is_closed_before_an_oversized_message_ends(first_url, token):
+    with open_websocket(first_url) as connection:
+        authenticate_websocket(connection, token)
         fragment = "a" * MAX_BYTES_PER_CONNECTION
         connection.send_frame(ABNF.create_frame(fragment, ABNF.OPCODE_TEXT, fin=0))
 
-        with pytest.raises((websocket.WebSocketConnectionClosedException, ConnectionResetError)):
-            connection.recv()
+        assert_closed_by_server(connection)
+
+
+def test_only_an_unauthenticated_websocket_times_out(first_url, token, second_token):
+    with open_websocket(first_url) as authenticated, open_websocket(first_url) as unauthenticated:
+        authenticate_websocket(authenticated, token)
+        unauthenticated.recv()  # The Engine.IO handshake.
+
+        assert_closed_by_server(unauthenticated)
+
+        update_plan(first_url, second_token)
+        assert "plan_changed" in authenticated.recv()
+
+
+def test_websocket_of_a_revoked_session_times_out(first_url, second_url, token):
+    with open_websocket(first_url) as connection:
+        authenticate_websocket(connection, token)
+        requests.post(f"{second_url}/auth/logout", headers=create_auth_headers(token))
+        connection.recv()  # The Socket.IO DISCONNECT packet.
+
+        assert_closed_by_server(connection)
 
 
 def test_oversized_chunked_body_is_refused(first_url):

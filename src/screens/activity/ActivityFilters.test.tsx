@@ -10,6 +10,7 @@ import {
   pressButton,
   selectOption,
 } from '../../../dev/testing/userActions';
+import * as entryRowModule from './EntryRow';
 
 const ENTRIES = [
   { title: 'Rent', type: 'out', date: '2027-02-01' },
@@ -33,6 +34,18 @@ test('typing filters the list without a submit', async () => {
   typeQuery('apf');
 
   await expectRowTitles(['Äpfel']);
+});
+
+test('a keystroke renders no row before its result arrives', async () => {
+  const renderSpy = jest.spyOn(entryRowModule, 'EntryRow');
+  const app = await renderActivity({ entries: ENTRIES });
+  await expectRowTitles(ALL_TITLES);
+  app.setSwitches({ databaseAggregate: 'hang' });
+  renderSpy.mockClear();
+
+  typeQuery('r');
+
+  expect(renderSpy.mock.calls.length).toBe(0);
 });
 
 test('a type chip filters by type', async () => {

@@ -4,57 +4,49 @@ import type { EntryFilter } from '../../domain/entry';
 
 const NO_IDS: ReadonlySet<string> = new Set();
 
-interface SelectionState {
-  filter: EntryFilter;
-  entryIds: ReadonlySet<string>;
-}
-
 export interface EntrySelection {
   isSelecting: boolean;
   selectedIds: ReadonlySet<string>;
-  /** Keeps its identity while the filter does, so that rows stay memoised. */
+  /** Keeps its identity, so that memoised rows skip each search keystroke. */
   toggleEntry(entryId: string): void;
   selectEntries(entryIds: readonly string[]): void;
   clearSelection(): void;
 }
 
 /**
- * A selection ends when `filter` changes or the screen loses focus, so Delete
- * never takes an entry that the list no longer holds.
+ * The selection is cleared when `filter` changes or the screen loses focus, so
+ * `selectedIds` never includes an entry outside the list.
  */
 export function useEntrySelection(filter: EntryFilter): EntrySelection {
-  const [state, setState] = useState<SelectionState | null>(null);
-  const selectedIds = getSelectedIds(state, filter);
+  const [selectedIds, setSelectedIds] = useState(NO_IDS);
+  const [previousFilter, setPreviousFilter] = useState(filter);
+
+  if (filter !== previousFilter) {
+    setPreviousFilter(filter);
+    setSelectedIds(NO_IDS);
+  }
+  useFocusEffect(useCallback(() => () => setSelectedIds(NO_IDS), []));
 
   const toggleEntry = useCallback(
-    (entryId: string) =>
-      setState(previousState => {
-        const entryIds = new Set(getSelectedIds(previousState, filter));
-        if (entryIds.has(entryId)) {
-          entryIds.delete(entryId);
-        } else {
-          entryIds.add(entryId);
-        }
-        return { filter, entryIds };
-      }),
-    [filter],
+    (entryId: string) => setSelectedIds(ids => toggleId(ids, entryId)),
+    [],
   );
-
-  useFocusEffect(useCallback(() => () => setState(null), []));
 
   return {
     isSelecting: selectedIds.size > 0,
     selectedIds,
     toggleEntry,
-    selectEntries: entryIds =>
-      setState({ filter, entryIds: new Set(entryIds) }),
-    clearSelection: () => setState(null),
+    selectEntries: entryIds => setSelectedIds(new Set(entryIds)),
+    clearSelection: () => setSelectedIds(NO_IDS),
   };
 }
 
-function getSelectedIds(
-  state: SelectionState | null,
-  filter: EntryFilter,
-): ReadonlySet<string> {
-  return state?.filter === filter ? state.entryIds : NO_IDS;
+function toggleId(ids: ReadonlySet<string>, id: string): ReadonlySet<string> {
+  const nextIds = new Set(ids);
+  if (nextIds.has(id)) {
+    nextIds.delete(id);
+  } else {
+    nextIds.add(id);
+  }
+  return nextIds;
 }

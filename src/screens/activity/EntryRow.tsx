@@ -30,11 +30,11 @@ interface EntryRowProps {
   entry: Entry;
   /** May be empty. */
   subtitle: string;
-  /** Set it, to true or false, to make the row a checkbox. */
+  /** If defined, the row is a checkbox. */
   isChecked?: boolean;
   /** Shown before the amount. */
   button?: ReactNode;
-  /** What a screen reader offers in place of gestures. */
+  /** Screen-reader equivalents of the row's gestures. */
   accessibilityActions?: RowAction[];
   onPress(): void;
 }
@@ -76,6 +76,8 @@ export function EntryRow({
         role={isChecked === undefined ? 'button' : 'checkbox'}
         tabIndex={0}
         aria-checked={isChecked}
+        // Android ignores an empty state, and would keep the last `checked`.
+        aria-disabled={false}
         aria-label={[entry.title, amount, subtitle].filter(Boolean).join(', ')}
         accessibilityActions={actions.map(({ name, label }) => ({
           name,

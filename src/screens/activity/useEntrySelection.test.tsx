@@ -1,5 +1,11 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { buildEntries } from '../../../dev/sampleData/factories';
+import { createIssuedReceipt } from '../../../dev/sampleData/receiptFactories';
 import {
   expectRowTitles,
   getRowTitles,
@@ -101,6 +107,17 @@ describe('the selection ends', () => {
   });
 });
 
+test('a row keeps an accessibility state after the selection ends', async () => {
+  await renderWithTeaSelected();
+
+  await pressButton('Cancel selection');
+
+  expect(screen.getByRole('button', { name: /^Tea/ })).toHaveProp(
+    'aria-disabled',
+    false,
+  );
+});
+
 describe('deleting', () => {
   test('removes the selected rows after the confirmation', async () => {
     await renderWithTeaSelected();
@@ -110,6 +127,18 @@ describe('deleting', () => {
 
     await screen.findByText('2 entries deleted');
     await expectRowTitles(['Jam']);
+  });
+
+  test('the confirmation says that a receipt is deleted too', async () => {
+    await renderActivity({
+      entries: ENTRIES,
+      seed: database => createIssuedReceipt(database, { entryId: 'tea' }),
+    });
+    await longPressRow('tea');
+
+    await pressButton('Delete (1)');
+
+    expect(await screen.findByText(/^Its receipt is deleted/)).toBeVisible();
   });
 
   test('a declined confirmation keeps the selection', async () => {
@@ -153,5 +182,29 @@ describe('deleting', () => {
 
     await screen.findByText("Couldn't load your entries");
     expect(getRowTitles()).toEqual([]);
+  });
+});
+
+describe('the Undo timeout', () => {
+  afterEach(() => jest.useRealTimers());
+
+  async function deleteAndAdvanceTime(elapsedMs) {
+    await renderWithTeaSelected();
+    jest.useFakeTimers();
+    await deleteSelection();
+    await screen.findByText('1 entry deleted');
+    await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
+  }
+
+  test('has not expired after 4.5 seconds', async () => {
+    await deleteAndAdvanceTime(4500);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
+  test('has expired after 5 seconds', async () => {
+    await deleteAndAdvanceTime(5000);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 });

@@ -19,7 +19,7 @@ export const shared = {
   percent: '{{percent}}%',
   profit: 'Profit',
   loss: 'Loss',
-  loadErrorMessage: 'Nothing has been changed. Try again in a moment.',
+  loadErrorMessage: 'Try again in a moment.',
   saveFailed:
     "Couldn't save. Check that your phone has free space, then try again.",
   tooLong: 'Use {{maxLength}} characters or fewer.',

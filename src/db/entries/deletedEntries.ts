@@ -58,7 +58,7 @@ export async function countDeletedEntries(
   return entryCount;
 }
 
-/** Puts the entries back with their receipts, and returns their count. */
+/** Restores the entries that match `filter`, and returns their count. */
 export async function restoreDeletedEntries(
   database: JournalDatabase,
   filter: DeletedEntryFilter,
@@ -72,7 +72,7 @@ export async function restoreDeletedEntries(
 }
 
 /**
- * Removes the entries for good, with their receipts and line items (by
+ * Permanently deletes the entries, with their receipts and line items (by
  * cascade) and the recent titles and logos that nothing else uses.
  */
 export function purgeDeletedEntries(

@@ -1,30 +1,21 @@
 import {
   buildEntries,
-  buildEntry,
   TEST_NOW,
   TEST_TODAY,
 } from '../../../dev/sampleData/factories';
+import {
+  buildItem,
+  createDraftReceipt,
+  createIssuedReceipt,
+} from '../../../dev/sampleData/receiptFactories';
 import { createTestDatabase } from '../../../dev/testing/testDatabase';
-import { issueReceipt } from '../receipts/issueReceipt';
 import { getRemainingQuota } from '../receipts/quota';
 import { getReceiptDocument } from '../receipts/receiptDocument';
-import { saveReceipt } from '../receipts/saveReceipt';
 import { countReceipts, deleteEntries, undoDeletion } from './deletion';
 import { listFilteredEntryIds } from './filteredEntries';
 
 const NOW = new Date(TEST_NOW);
 const ENTRIES = [{ id: 'a' }, { id: 'b' }];
-
-function saveDraft(database) {
-  const item = {
-    description: 'Rye',
-    quantityThousandths: 2000,
-    unitPriceMinor: 500,
-    totalMinor: 1000,
-  };
-  const receipt = { customerName: null, showNote: false, items: [item] };
-  return saveReceipt(database, { sale: buildEntry(), receipt }, NOW);
-}
 
 test('undo after deleting A and then B restores only B', async () => {
   const database = await createTestDatabase({ entries: ENTRIES });
@@ -56,8 +47,9 @@ test("deletes more ids than SQLite's parameter limit", async () => {
 
 test('undo restores an issued receipt unchanged and uses no quota', async () => {
   const database = await createTestDatabase({ profile: {} });
-  const entryId = await saveDraft(database);
-  await issueReceipt(database, entryId, NOW);
+  const entryId = await createIssuedReceipt(database, {
+    items: [buildItem(), buildItem({ description: 'Rye' })],
+  });
   const originalDocument = await getReceiptDocument(database, entryId, NOW);
   const { deletionId } = await deleteEntries(database, [entryId], NOW);
 
@@ -71,8 +63,8 @@ test('undo restores an issued receipt unchanged and uses no quota', async () => 
 
 test('countReceipts counts only the receipts of the given entries', async () => {
   const database = await createTestDatabase({ profile: {}, entries: ENTRIES });
-  const entryId = await saveDraft(database);
-  await saveDraft(database);
+  const entryId = await createDraftReceipt(database);
+  await createDraftReceipt(database);
 
   expect(await countReceipts(database, ['a', entryId])).toBe(1);
 });

@@ -9,7 +9,7 @@ export interface Deletion {
   entryCount: number;
 }
 
-/** Counts the receipts that deleting `entryIds` would take with it. */
+/** Counts the receipts of `entryIds`, drafts included. */
 export async function countReceipts(
   database: JournalDatabase,
   entryIds: readonly string[],
@@ -22,7 +22,7 @@ export async function countReceipts(
   return receiptCount;
 }
 
-/** Marks the entries as deleted. Their receipts stay, hidden with them. */
+/** Soft-deletes `entryIds`. Their receipt rows remain until the purge. */
 export async function deleteEntries(
   database: JournalDatabase,
   entryIds: readonly string[],

@@ -1,6 +1,6 @@
 import type { Entry, ReceiptSummary } from '../entry';
 
-/** An entry with what Activity shows beside it. */
+/** An entry with its receipt summary and the net of its date. */
 export interface ActivityEntry extends Entry {
   /** Orders the entries of one date. */
   sequenceNumber: number;

@@ -1,5 +1,5 @@
 import { setTimeZone } from '../../../dev/testing/timeZone';
-import { countDaysLeft } from './deletedEntry';
+import { countRemainingDays } from './deletedEntry';
 
 test.each([
   ['2027-03-01', 30],
@@ -9,12 +9,14 @@ test.each([
 ])(
   'on %s an entry deleted on 2027-03-01 has %i days left',
   (today, expectedCount) => {
-    expect(countDaysLeft('2027-03-01T15:00:00Z', today)).toBe(expectedCount);
+    expect(countRemainingDays('2027-03-01T15:00:00Z', today)).toBe(
+      expectedCount,
+    );
   },
 );
 
 test('the days left count from the local date of the deletion', () => {
   setTimeZone('Asia/Tokyo');
 
-  expect(countDaysLeft('2027-01-31T23:30:00Z', '2027-02-01')).toBe(30);
+  expect(countRemainingDays('2027-01-31T23:30:00Z', '2027-02-01')).toBe(30);
 });

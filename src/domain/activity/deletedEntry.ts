@@ -25,7 +25,10 @@ export function getPurgeCutoff(now: Date): Date {
 }
 
 /** Returns 0 from the date on which the entry expires. */
-export function countDaysLeft(deletedAt: string, today: LocalDate): number {
+export function countRemainingDays(
+  deletedAt: string,
+  today: LocalDate,
+): number {
   const elapsedDayCount = differenceInCalendarDays(
     toLocalNoon(today),
     new Date(deletedAt),

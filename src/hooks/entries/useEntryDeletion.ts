@@ -8,7 +8,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { snackbarDismissed, snackbarShown } from '../../store/snackbarSlice';
 import { useJournalScope } from '../journal/JournalContext';
 import { useJournalMutation } from '../journal/useJournalMutation';
-import { useLocale } from '../locale/useLocale';
+import { useCountOptions } from '../locale/useCountOptions';
 
 interface EntryDeletion {
   countReceipts(entryIds: readonly string[]): Promise<number>;
@@ -18,7 +18,7 @@ interface EntryDeletion {
 
 export function useEntryDeletion(): EntryDeletion {
   const { t } = useTranslation();
-  const { formatCount } = useLocale();
+  const getCountOptions = useCountOptions();
   const dispatch = useAppDispatch();
   const scope = useJournalScope();
   const deletion = useJournalMutation(
@@ -30,10 +30,7 @@ export function useEntryDeletion(): EntryDeletion {
     countReceipts: entryIds => countReceipts(scope.database, entryIds),
     async deleteEntries(entryIds) {
       const { deletionId, entryCount } = await deletion.mutateAsync(entryIds);
-      const message = t('deletion.done', {
-        count: entryCount,
-        countText: formatCount(entryCount),
-      });
+      const message = t('deletion.done', getCountOptions(entryCount));
       dispatch(snackbarShown({ message, undoDeletionId: deletionId }));
     },
   };

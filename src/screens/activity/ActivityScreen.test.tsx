@@ -1,36 +1,32 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildEntry, TEST_NOW } from '../../../dev/sampleData/factories';
+import {
+  createDraftReceipt,
+  createIssuedReceipt,
+} from '../../../dev/sampleData/receiptFactories';
 import {
   getRowTitles,
   renderActivity,
 } from '../../../dev/testing/activitySteps';
 import { pressButton } from '../../../dev/testing/userActions';
-import { issueReceipt } from '../../db/receipts/issueReceipt';
-import { saveReceipt } from '../../db/receipts/saveReceipt';
 import { AddEntryScreen } from '../entry/AddEntryScreen';
 import { EditEntryScreen } from '../entry/EditEntryScreen';
 import { ReceiptEditorScreen } from '../receipt/ReceiptEditorScreen';
 import { ReceiptPreviewScreen } from '../receipt/ReceiptPreviewScreen';
 import { StatementExportScreen } from '../statement/StatementExportScreen';
 
-const NOW = new Date(TEST_NOW);
 const SALE = { id: 'sale', title: 'Bread', amountMinor: 1000 };
+const RECEIPT = { entryId: SALE.id, customerName: 'Corner Café' };
 
 function getRouteParams(screenComponent) {
   return screen.UNSAFE_getByType(screenComponent).props.route.params;
 }
 
-function saveDraft(database) {
-  const receipt = { customerName: 'Corner Café', showNote: false, items: [] };
-  return saveReceipt(
-    database,
-    { entryId: SALE.id, sale: buildEntry(), receipt },
-    NOW,
-  );
+function seedDraftReceipt(database) {
+  return createDraftReceipt(database, RECEIPT);
 }
 
-async function issueDraft(database) {
-  await issueReceipt(database, await saveDraft(database), NOW);
+function seedIssuedReceipt(database) {
+  return createIssuedReceipt(database, RECEIPT);
 }
 
 describe('list', () => {
@@ -110,8 +106,8 @@ describe('row', () => {
   });
 
   test.each([
-    ['Draft', saveDraft],
-    ['R-0001', issueDraft],
+    ['Draft', seedDraftReceipt],
+    ['R-0001', seedIssuedReceipt],
   ])('the subtitle shows %s and the customer', async (receiptName, seed) => {
     await renderActivity({ entries: [SALE], seed });
 
@@ -122,8 +118,8 @@ describe('row', () => {
 
   test.each([
     ['Send receipt for Bread', ReceiptEditorScreen, undefined],
-    ['View draft receipt for Bread', ReceiptPreviewScreen, saveDraft],
-    ['View receipt for Bread', ReceiptPreviewScreen, issueDraft],
+    ['View draft receipt for Bread', ReceiptPreviewScreen, seedDraftReceipt],
+    ['View receipt for Bread', ReceiptPreviewScreen, seedIssuedReceipt],
   ])('the button %j opens %p', async (name, screenComponent, seed) => {
     await renderActivity({ entries: [SALE], seed });
 

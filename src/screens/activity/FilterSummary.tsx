@@ -7,7 +7,7 @@ import { Shimmer } from '../../components/Shimmer';
 import type { EntryFilter } from '../../domain/entry';
 import { calculateProfit } from '../../domain/totals';
 import { useFilteredTotals } from '../../hooks/activity/useActivityQueries';
-import { useLocale } from '../../hooks/locale/useLocale';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useMoney } from '../../hooks/locale/useMoney';
 import {
   BAR_MAX_FONT_SCALE,
@@ -28,7 +28,7 @@ export function FilterSummary({
   hasFirstPage,
 }: FilterSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { formatCount } = useLocale();
+  const getCountOptions = useCountOptions();
   const { formatMoney } = useMoney();
   const styles = useStyles();
   const query = useFilteredTotals(filter, hasFirstPage);
@@ -54,10 +54,7 @@ export function FilterSummary({
   return (
     <View accessible aria-live="polite" style={styles.summary}>
       <AppText variant="label" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-        {t('activity.summary.entryCount', {
-          count: totals.entryCount,
-          countText: formatCount(totals.entryCount),
-        })}
+        {t('activity.summary.entryCount', getCountOptions(totals.entryCount))}
       </AppText>
       <AppText
         weight="bold"

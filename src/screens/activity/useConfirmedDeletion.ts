@@ -1,28 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/overlay/ConfirmationProvider';
 import { useEntryDeletion } from '../../hooks/entries/useEntryDeletion';
-import { useLocale } from '../../hooks/locale/useLocale';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useSnackbar } from '../../hooks/useSnackbar';
 
-/** Returns a function that asks, deletes, and resolves to true if it did. */
+/**
+ * Returns a function that deletes `entryIds` after a confirmation. It resolves
+ * to false if the confirmation is declined or the deletion fails.
+ */
 export function useConfirmedDeletion(): (
   entryIds: readonly string[],
 ) => Promise<boolean> {
   const { t } = useTranslation();
-  const { formatCount } = useLocale();
+  const getCountOptions = useCountOptions();
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
   const { countReceipts, deleteEntries } = useEntryDeletion();
 
   function confirmDeletion(
-    count: number,
+    entryCount: number,
     receiptCount: number,
   ): Promise<boolean> {
     return requestConfirmation({
-      title: t('deletion.title', { count, countText: formatCount(count) }),
+      title: t('deletion.title', getCountOptions(entryCount)),
       message: t(
         receiptCount > 0 ? 'deletion.messageWithReceipts' : 'deletion.message',
-        { count },
+        { count: entryCount },
       ),
       confirmLabel: t('shared.delete'),
       isDestructive: true,

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { StateMessage } from '../../components/StateMessage';
 import {
-  countDaysLeft,
+  countRemainingDays,
   type DeletedEntry,
   type DeletedEntryFilter,
   RETENTION_DAY_COUNT,
@@ -53,10 +53,10 @@ export function DeletedEntryList({
   return (
     <PagedCardList
       pagedRows={entries}
-      getSectionKey={entry => countDaysLeft(entry.deletedAt, today)}
+      getSectionKey={entry => countRemainingDays(entry.deletedAt, today)}
       getSectionHeader={entry => ({
         title: t('recentlyDeleted.daysLeft', {
-          count: countDaysLeft(entry.deletedAt, today),
+          count: countRemainingDays(entry.deletedAt, today),
         }),
       })}
       renderRow={renderRow}

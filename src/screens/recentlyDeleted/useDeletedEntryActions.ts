@@ -5,13 +5,13 @@ import {
   useEntryPurge,
   useEntryRestore,
 } from '../../hooks/activity/useDeletedEntries';
-import { useLocale } from '../../hooks/locale/useLocale';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useSnackbar } from '../../hooks/useSnackbar';
 
 interface DeletedEntryActions {
-  /** Asks first if `filter` takes all entries. */
+  /** Requests a confirmation if `filter.kind` is `all`. */
   restoreEntries(filter: DeletedEntryFilter): Promise<void>;
-  /** Always asks first. */
+  /** Always requests a confirmation. */
   purgeEntries(filter: DeletedEntryFilter): Promise<void>;
   isRestoring: boolean;
   isPurging: boolean;
@@ -20,16 +20,14 @@ interface DeletedEntryActions {
 /** Each action reports its result in the snackbar and never rejects. */
 export function useDeletedEntryActions(): DeletedEntryActions {
   const { t } = useTranslation();
-  const { formatCount } = useLocale();
+  const getCountOptions = useCountOptions();
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
   const restore = useEntryRestore();
   const purge = useEntryPurge();
 
   function showResult(result: 'restored' | 'purged', count: number): void {
-    showSnackbar(
-      t(`recentlyDeleted.${result}`, { count, countText: formatCount(count) }),
-    );
+    showSnackbar(t(`recentlyDeleted.${result}`, getCountOptions(count)));
   }
 
   async function restoreEntries(filter: DeletedEntryFilter): Promise<void> {

@@ -29,6 +29,7 @@ export function expandSeed(seed: PreviewSeed, now: Date): JournalSeed {
 
   return {
     isPro: seed.isPro,
+    lastBackupDate: seed.lastBackupDate ?? demo.lastBackupDate,
     logo: logoSize ? drawLogo(logoSize) : seed.logo,
     profile:
       seed.profile === null ? null : { ...demo.profile, ...seed.profile },

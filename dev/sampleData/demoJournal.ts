@@ -85,6 +85,7 @@ export function buildDemoJournal(today: LocalDate): JournalSeed {
       },
       BREAD_ORDER,
     ],
+    lastBackupDate: addDaysToDate(today, -3),
   };
 }
 

@@ -1,3 +1,4 @@
+import { recordBackup, recordExport } from '../../src/db/backup/backupStatus';
 import { saveEntitlement } from '../../src/db/entitlement/entitlement';
 import { insertEntries } from '../../src/db/entries/insertEntries';
 import { recordTitleUse } from '../../src/db/entries/recentTitles';
@@ -7,7 +8,11 @@ import type { JournalDatabase } from '../../src/db/schema';
 import { runInTransaction } from '../../src/db/transaction';
 import type { BusinessProfile, Logo } from '../../src/domain/businessProfile';
 import type { Entry } from '../../src/domain/entry';
-import { toLocalDate } from '../../src/domain/localDate';
+import {
+  type LocalDate,
+  toLocalDate,
+  toLocalNoon,
+} from '../../src/domain/localDate';
 import type { StandIns } from '../standIns/standIns';
 import { buildEntry, buildProfile } from './factories';
 import { type ReceiptSeed, seedReceipt } from './seedReceipt';
@@ -24,12 +29,20 @@ export interface JournalSeed {
   /** Each one logs its own sale, after `entries`. */
   receipts?: readonly ReceiptSeed[];
   isPro?: boolean;
+  lastBackupDate?: LocalDate;
 }
 
 export async function seedJournal(
   database: JournalDatabase,
   { billing, clock }: StandIns,
-  { profile = {}, logo, entries = [], receipts = [], isPro }: JournalSeed,
+  {
+    profile = {},
+    logo,
+    entries = [],
+    receipts = [],
+    isPro,
+    lastBackupDate,
+  }: JournalSeed,
 ): Promise<void> {
   const now = clock.getNow();
   const date = toLocalDate(now);
@@ -55,6 +68,10 @@ export async function seedJournal(
     }
     for (const receipt of receipts) {
       await seedReceipt(transaction, { date, ...receipt });
+    }
+    if (lastBackupDate) {
+      await recordExport(transaction, toLocalNoon(lastBackupDate));
+      await recordBackup(transaction);
     }
   });
 }

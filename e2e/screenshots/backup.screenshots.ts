@@ -11,7 +11,9 @@ function pressButton(page, name) {
 
 test('first backup', async ({ page, openApp, captureScreen }) => {
   const phone = await openApp({ generatedEntryCount: 200 });
-  await page.getByRole('button', { name: 'Back up now' }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: 'Back up now' })
+    .scrollIntoViewIfNeeded();
   await captureScreen('backup-reminder');
 
   await phone.setSwitches({ databaseRead: 'hang' });

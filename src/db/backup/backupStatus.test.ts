@@ -76,6 +76,8 @@ describe('isBackupReminderDue', () => {
     const plan = await getQueryPlan(database, monitoredDatabase =>
       isBackupReminderDue(monitoredDatabase, '2027-01-31'),
     );
-    expect(plan).toMatch(/SEARCH entry USING INDEX \w+ \(date>\? AND date<\?\)/);
+    expect(plan).toMatch(
+      /SEARCH entry USING INDEX \w+ \(date>\? AND date<\?\)/,
+    );
   });
 });

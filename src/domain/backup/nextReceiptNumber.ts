@@ -4,8 +4,7 @@ import { normalizeDigits } from '../numberText';
 export const MAX_TYPED_RECEIPT_NUMBER = 999_999;
 
 type ReceiptNumberResult =
-  | { receiptNumber: number }
-  | { error: 'malformed' | 'tooLow' | 'tooHigh' };
+  { receiptNumber: number } | { error: 'malformed' | 'tooLow' | 'tooHigh' };
 
 /** Reads `13` or `R-0013`. `minReceiptNumber` itself is always valid. */
 export function parseNextReceiptNumber(

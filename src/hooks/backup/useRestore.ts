@@ -20,7 +20,10 @@ export interface Restore {
   /** Never rejects: a failure shows in `step`. */
   pickFile(): Promise<void>;
   /** Rejects if the restore failed, which leaves the journal unchanged. */
-  restoreFile(preview: RestorePreview, nextReceiptNumber: number): Promise<void>;
+  restoreFile(
+    preview: RestorePreview,
+    nextReceiptNumber: number,
+  ): Promise<void>;
 }
 
 export function useRestore(): Restore {

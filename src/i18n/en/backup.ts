@@ -117,7 +117,8 @@ export const backup = {
     message:
       'The backup takes the place of your entries, receipts and business details.',
     canUndo: 'You can undo this.',
-    replacesSnapshot: 'You can undo this restore, but no longer the one before.',
+    replacesSnapshot:
+      'You can undo this restore, but no longer the one before.',
     confirm: 'Replace journal',
   },
   done: {

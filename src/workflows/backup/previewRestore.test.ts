@@ -54,7 +54,9 @@ describe('preview', () => {
     async (_, backupReceipts, journalReceipts) => {
       const bytes = await createBackupFile({ receipts: backupReceipts });
       const scope = await createTestScope({ receipts: journalReceipts });
-      expect((await previewFile(scope, bytes)).preview.minReceiptNumber).toBe(3);
+      expect((await previewFile(scope, bytes)).preview.minReceiptNumber).toBe(
+        3,
+      );
     },
   );
 });
@@ -64,24 +66,58 @@ describe('refusal', () => {
 
   it.each([
     ['a file of 0 bytes', 'empty', () => ''],
-    ['a journal without a profile', 'empty', editWith('DELETE FROM business_profile')],
+    [
+      'a journal without a profile',
+      'empty',
+      editWith('DELETE FROM business_profile'),
+    ],
     ['a CSV file', 'notBackup', () => 'Date,Title,Amount\n'.repeat(20)],
-    ['the database of another app', 'notBackup', () => editSqliteFile(new Uint8Array(), 'CREATE TABLE note (body)')],
-    ['a file without its last page', 'damaged', bytes => bytes.slice(0, -PAGE_SIZE)],
+    [
+      'the database of another app',
+      'notBackup',
+      () => editSqliteFile(new Uint8Array(), 'CREATE TABLE note (body)'),
+    ],
+    [
+      'a file without its last page',
+      'damaged',
+      bytes => bytes.slice(0, -PAGE_SIZE),
+    ],
     ['a file without its last byte', 'damaged', bytes => bytes.slice(0, -1)],
-    ['a file with a zeroed page', 'damaged', bytes => bytes.fill(0, -PAGE_SIZE)],
+    [
+      'a file with a zeroed page',
+      'damaged',
+      bytes => bytes.fill(0, -PAGE_SIZE),
+    ],
     ['a receipt without its entry', 'damaged', editWith('DELETE FROM entry')],
-    ['a negative amount', 'damaged', editWith('PRAGMA ignore_check_constraints = ON; UPDATE entry SET amount_minor = -1')],
-    ['a newer schema version', 'newerVersion', editWith('PRAGMA user_version = 99')],
-  ])('refuses %s as %s, and changes nothing', async (_, errorCode, toContent) => {
-    const content = await toContent(await createBackupFile({ receipts: [{}] }));
-    const scope = await createTestScope({ entries: [{}] });
-    const rows = await readJournalRows(scope.database);
+    [
+      'a negative amount',
+      'damaged',
+      editWith(
+        'PRAGMA ignore_check_constraints = ON; UPDATE entry SET amount_minor = -1',
+      ),
+    ],
+    [
+      'a newer schema version',
+      'newerVersion',
+      editWith('PRAGMA user_version = 99'),
+    ],
+  ])(
+    'refuses %s as %s, and changes nothing',
+    async (_, errorCode, toContent) => {
+      const content = await toContent(
+        await createBackupFile({ receipts: [{}] }),
+      );
+      const scope = await createTestScope({ entries: [{}] });
+      const rows = await readJournalRows(scope.database);
 
-    expect(await previewFile(scope, content)).toEqual({ kind: 'refused', errorCode });
-    expect(await readJournalRows(scope.database)).toEqual(rows);
-    expect(await listStoredFiles(scope)).toEqual([]);
-  });
+      expect(await previewFile(scope, content)).toEqual({
+        kind: 'refused',
+        errorCode,
+      });
+      expect(await readJournalRows(scope.database)).toEqual(rows);
+      expect(await listStoredFiles(scope)).toEqual([]);
+    },
+  );
 
   it('refuses a file that is cut anywhere after its header as damaged', async () => {
     const scope = await createTestScope({ receipts: [{}] });

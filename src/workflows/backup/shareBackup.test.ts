@@ -45,7 +45,9 @@ test('does not share a file that fails verification', async () => {
   const { writeBytes } = files;
   jest
     .spyOn(files, 'writeBytes')
-    .mockImplementation((path, bytes) => writeBytes(path, bytes.slice(0, 8192)));
+    .mockImplementation((path, bytes) =>
+      writeBytes(path, bytes.slice(0, 8192)),
+    );
 
   await expect(shareBackup(scope)).rejects.toThrow(/malformed/);
 

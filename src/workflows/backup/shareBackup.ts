@@ -8,7 +8,10 @@ import { deleteStagedDatabase, stageFile } from './stagedDatabase';
  * Exports the journal, checks the file as a restore would, and shares it.
  * Calls `onVerified` before the share sheet opens.
  */
-export async function shareBackup(scope: JournalScope, onVerified?: () => void): Promise<void> {
+export async function shareBackup(
+  scope: JournalScope,
+  onVerified?: () => void,
+): Promise<void> {
   const { clock, files, sharing } = scope.services;
   const now = clock.getNow();
   const filePath = `${scope.fileDirectory}/export.sqlite`;

@@ -56,5 +56,7 @@ test('restores the receipt counter', async () => {
 
 test('restores the deleted entry as deleted', async () => {
   const { entry: rows } = await readJournalRows(database);
-  expect(rows.filter(row => row.deleted)).toMatchObject([{ title: 'Delivery' }]);
+  expect(rows.filter(row => row.deleted)).toMatchObject([
+    { title: 'Delivery' },
+  ]);
 });

@@ -33,8 +33,11 @@ export function RestoreForm({
 
   function confirmReplacement(): Promise<boolean> {
     const sentences = [
- t('backup.confirmation.message'),
- t(`backup.confirmation.${replacesSnapshot ? 'replacesSnapshot' : 'canUndo'}`)];
+      t('backup.confirmation.message'),
+      t(
+        `backup.confirmation.${replacesSnapshot ? 'replacesSnapshot' : 'canUndo'}`,
+      ),
+    ];
     return requestConfirmation({
       title: t('backup.confirmation.title'),
       message: sentences.join(' '),

@@ -8,7 +8,12 @@ import type {
 import { type Autosave, createAutosave } from './autosave';
 import type { ByteStore } from './byteStore';
 import type { FakeFiles } from './files';
-import { exportBytes, hasConnectionState, runStatement } from './sqlJs';
+import {
+  closeDatabase,
+  exportBytes,
+  hasConnectionState,
+  runStatement,
+} from './sqlJs';
 import {
   createStatementMonitor,
   type StatementControls,
@@ -97,8 +102,10 @@ export function createFakeDatabaseService(
       },
       async close() {
         autosave?.cancelSave();
-        await saveBytes(database.export());
-        database.close();
+        const bytes = closeDatabase(database);
+        if (bytes !== null) {
+          await saveBytes(bytes);
+        }
         openDatabases.delete(name);
       },
     };

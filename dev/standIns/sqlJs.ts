@@ -42,6 +42,19 @@ export function exportBytes(database: Database): Uint8Array {
   return bytes;
 }
 
+/**
+ * Closes `database` as SQLite does, without its open transaction. Returns the
+ * file, or null for a damaged one, which sql.js cannot export.
+ */
+export function closeDatabase(database: Database): Uint8Array | null {
+  if (isInTransaction(database)) {
+    database.run('ROLLBACK');
+  }
+  const bytes = isReadable(database) ? database.export() : null;
+  database.close();
+  return bytes;
+}
+
 /** Whether reopening would lose a transaction, attachment or temporary table. */
 export function hasConnectionState(database: Database): boolean {
   const stateQuery = `
@@ -60,6 +73,15 @@ function isInTransaction(database: Database): boolean {
     return false;
   } catch {
     return true;
+  }
+}
+
+function isReadable(database: Database): boolean {
+  try {
+    database.run('SELECT 1 FROM sqlite_schema');
+    return true;
+  } catch {
+    return false;
   }
 }
 

@@ -1,6 +1,6 @@
 import type { JournalSummary } from '../../domain/backup/backup';
-import { getJournalDateSpan } from '../csv/journalDateSpan';
 import { IS_NOT_DELETED } from '../entries/expressions';
+import { getJournalDateSpan } from '../entries/journalDateSpan';
 import { getBusinessProfile } from '../profile/businessProfile';
 import type { JournalDatabase } from '../schema';
 

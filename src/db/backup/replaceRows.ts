@@ -25,7 +25,7 @@ export const TABLES_BY_POLICY: Record<
   /** Caches of the replaced rows. */
   cleared: ['period_totals'],
   /** They describe this phone or its store account. */
-  kept: ['entitlement', 'last_restore'],
+  kept: ['entitlement', 'scheduled_nudge', 'last_restore'],
 };
 
 /**

@@ -1,5 +1,5 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
-import { getJournalDateSpan } from '../../db/csv/journalDateSpan';
+import { getJournalDateSpan } from '../../db/entries/journalDateSpan';
 import type { DateRange } from '../../domain/localDate';
 import { exportCsv } from '../../workflows/csv/exportCsv';
 import { useJournalScope } from '../journal/JournalContext';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BackHeader } from '../../components/layout/BackHeader';
+import { BusyContent } from '../../components/layout/BusyContent';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { ProgressCard } from '../../components/ProgressCard';
 import type { CsvImport } from '../../hooks/csv/useCsvImport';
@@ -39,21 +40,13 @@ export function StepScreen({
           actions
         )
       }>
-      <View
-        aria-hidden={isBusy}
-        style={[
-          styles.content,
-          isCentered && styles.centered,
-          isBusy && styles.busy,
-        ]}>
+      <BusyContent isBusy={isBusy} style={isCentered && styles.centered}>
         {children}
-      </View>
+      </BusyContent>
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md },
   centered: { justifyContent: 'center', gap: spacing.xl },
-  busy: { opacity: 0.4, pointerEvents: 'none' },
 });

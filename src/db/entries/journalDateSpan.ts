@@ -1,6 +1,6 @@
 import type { DateRange } from '../../domain/localDate';
-import { IS_NOT_DELETED } from '../entries/expressions';
 import type { JournalDatabase } from '../schema';
+import { IS_NOT_DELETED } from './expressions';
 
 /** Returns the dates of the oldest and newest entry, or null without entries. */
 export async function getJournalDateSpan(

@@ -73,7 +73,7 @@ export function PaywallHeader({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.xl,
     borderBottomLeftRadius: radius.header,
@@ -84,7 +84,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginBottom: spacing.xl,
+    marginBottom: spacing.lg,
   },
   badge: {
     flexDirection: 'row',

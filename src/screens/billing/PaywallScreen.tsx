@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { EdgeToEdgeScrollView } from '../../components/layout/EdgeToEdgeScrollView';
@@ -16,6 +16,9 @@ import { PaywallHeader } from './PaywallHeader';
 import { ProductOptions, ProductOptionsShimmer } from './ProductOptions';
 import { PurchaseActions } from './PurchaseActions';
 import { StoreNotice } from './StoreNotice';
+
+/** In a shorter window, the benefits would push the prices out of view. */
+const MIN_BENEFITS_FIRST_HEIGHT = 700;
 
 export function PaywallScreen({
   navigation,
@@ -60,13 +63,15 @@ function ProOffer({ reason, onClose }: ProOfferProps): ReactNode {
   const [selectedId, setSelectedId] = useState<ProductId>('yearly');
   const product = products.find(({ id }) => id === selectedId) ?? products[0];
   const hasNotice = status !== 'loading' && status !== 'available';
+  const { height, fontScale } = useWindowDimensions();
+  const areBenefitsFirst = height / fontScale >= MIN_BENEFITS_FIRST_HEIGHT;
 
   return (
     <View style={styles.screen}>
       <EdgeToEdgeScrollView backgroundColor="surface">
         <PaywallHeader reason={reason} onClose={onClose} />
         <View style={styles.content}>
-          <BenefitList />
+          {areBenefitsFirst && <BenefitList />}
           {hasNotice && <StoreNotice status={status} />}
           {status === 'loading' && <ProductOptionsShimmer />}
           {product && (
@@ -77,6 +82,7 @@ function ProOffer({ reason, onClose }: ProOfferProps): ReactNode {
               onSelect={setSelectedId}
             />
           )}
+          {!areBenefitsFirst && <BenefitList />}
         </View>
       </EdgeToEdgeScrollView>
       <ActionBar backgroundColor="surface">

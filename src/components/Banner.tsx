@@ -71,14 +71,16 @@ export function Banner({
           {message}
         </AppText>
         {onDismiss && (
-          <IconButton
-            icon="xmark"
-            label={t('shared.dismiss')}
-            size={32}
-            color={content}
-            backgroundColor="transparent"
-            onPress={onDismiss}
-          />
+          <View style={styles.dismissButton}>
+            <IconButton
+              icon="xmark"
+              label={t('shared.dismiss')}
+              size={32}
+              color={content}
+              backgroundColor="transparent"
+              onPress={onDismiss}
+            />
+          </View>
         )}
       </View>
       {action && <Button size="small" {...action} />}
@@ -106,5 +108,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  message: { flexGrow: 1, flexShrink: 1 },
+  // With `flexGrow`, Yoga would always wrap the action onto a second line.
+  message: { flexShrink: 1 },
+  dismissButton: { marginLeft: 'auto' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { minHeight, radius } from '../../styles/metrics';
+import { radius } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/ThemeContext';
 import { FieldLabel } from './FieldLabel';
 import { FieldMessage } from './FieldMessage';
@@ -54,13 +54,7 @@ export function FieldFrame({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: 6 },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: minHeight.field,
-    borderRadius: radius.field,
-    backgroundColor: colors.surface,
-  },
+  box: { borderRadius: radius.field, backgroundColor: colors.surface },
   // Drawn over the box, so that a thicker border does not move the content.
   outline: {
     ...StyleSheet.absoluteFill,

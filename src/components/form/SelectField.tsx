@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { minHeight, spacing } from '../../styles/metrics';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
@@ -34,7 +34,9 @@ export function SelectField({
         {prefix}
         <AppText style={styles.value}>{valueText}</AppText>
         {hasChevron && (
-          <Icon name="chevron-down" size={14} color="textSecondary" />
+          <View style={styles.chevron}>
+            <Icon name="chevron-down" size={14} color="textSecondary" />
+          </View>
         )}
       </AppPressable>
     </FieldFrame>
@@ -43,8 +45,6 @@ export function SelectField({
 
 const styles = StyleSheet.create({
   control: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -52,5 +52,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  value: { flexGrow: 1, flexShrink: 1 },
+  // With `flexGrow`, Yoga would widen a content-sized field to a whole line.
+  value: { flexShrink: 1 },
+  chevron: { marginLeft: 'auto' },
 });

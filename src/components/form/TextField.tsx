@@ -43,38 +43,41 @@ export function TextField({
       error={error}
       isErrorHidden={isErrorHidden}
       style={style}>
-      {icon && (
-        <View style={styles.icon}>
-          <Icon name={icon} size={15} color="textSecondary" />
-        </View>
-      )}
-      <TextInput
-        aria-label={label}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.primary}
-        {...inputProps}
-        onFocus={event => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={event => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          { minHeight: minInputHeight },
-          icon && styles.inputAfterIcon,
-          inputProps.multiline && styles.multilineInput,
-        ]}
-      />
-      {accessory && <View style={styles.accessory}>{accessory}</View>}
+      <View style={styles.row}>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={15} color="textSecondary" />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            { minHeight: minInputHeight },
+            icon && styles.inputAfterIcon,
+            inputProps.multiline && styles.multilineInput,
+          ]}
+        />
+        {accessory && <View style={styles.accessory}>{accessory}</View>}
+      </View>
     </FieldFrame>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
   // No lineHeight: on iOS it moves a single line of input off centre.
   input: {
     flex: 1,

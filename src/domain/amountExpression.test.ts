@@ -27,6 +27,15 @@ describe('evaluateAmountExpression', () => {
     expect(evaluateAmountExpression(text, DOLLARS)).toEqual({ error });
   });
 
+  it.each(['1,250 × 2', '2 × 1,250'])(
+    'reads the separator in "%s" as grouping',
+    text => {
+      expect(evaluateAmountExpression(text, DOLLARS)).toEqual({
+        amountMinor: 250_000,
+      });
+    },
+  );
+
   it('rounds a product to a whole yen', () => {
     expect(evaluateAmountExpression('101 × 1.5', YEN)).toEqual({
       amountMinor: 15_200,

@@ -1,10 +1,15 @@
 import {
   type AmountFormat,
   type AmountResult,
+  parseAmount,
   parsePrice,
   validateAmount,
 } from './amountInput';
-import { calculateLineTotal, parseQuantity } from './lineItems';
+import {
+  calculateLineTotal,
+  parseQuantity,
+  type QuantityResult,
+} from './lineItems';
 
 export const MAX_EXPRESSION_LENGTH = 200;
 
@@ -53,7 +58,7 @@ function multiplyPrice(
   }
   let { amountMinor } = price;
   for (const quantityText of quantityTexts) {
-    const quantity = parseQuantity(quantityText);
+    const quantity = parseFactor(quantityText, format);
     if ('error' in quantity) {
       return quantity;
     }
@@ -63,4 +68,12 @@ function multiplyPrice(
     );
   }
   return { amountMinor };
+}
+
+/** A factor keeps the value that it has as an amount: `1,250` is not 1.25. */
+function parseFactor(text: string, format: AmountFormat): QuantityResult {
+  const amount = parseAmount(text, format);
+  return 'error' in amount
+    ? parseQuantity(text)
+    : { quantityThousandths: amount.amountMinor * 10 };
 }

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useForm, useFormState } from 'react-final-form';
+import { useOverlayRegistry } from '../overlay/OverlayHost';
 import { useDiscardGuard } from './useDiscardGuard';
 
 interface FormExit {
@@ -12,14 +14,20 @@ interface FormExit {
 /** The ways out of the surrounding `Form`. Any other asks if it is changed. */
 export function useFormExit(hasOtherChanges = false): FormExit {
   const form = useForm();
+  const navigation = useNavigation();
+  const { closeOverlays } = useOverlayRegistry();
   const { dirty = false, submitting = false } = useFormState({
     subscription: { dirty: true, submitting: true },
   });
   const { allowRemoval } = useDiscardGuard(dirty || hasOtherChanges);
 
   function discardAndExit(navigateAway: () => void): void {
-    allowRemoval();
-    navigateAway();
+    // Back during a slow write closes the screen or opens the discard dialog.
+    if (navigation.isFocused()) {
+      closeOverlays();
+      allowRemoval();
+      navigateAway();
+    }
   }
 
   async function submitAndExit(navigateAway: () => void): Promise<void> {

@@ -3,6 +3,7 @@ import type { SqlJsStatic } from 'sql.js';
 import { createPreviewControl } from './control';
 import { panelElement } from './elements';
 import { ControlPanel } from './panel/ControlPanel';
+import { stubSetColorScheme } from './phone/colorScheme';
 import { mapEscapeToBackButton } from './phone/escapeKey';
 import { installFontScaling } from './phone/fontScaling';
 import { installOfflineSwitch } from './phone/network';
@@ -16,6 +17,7 @@ export function startPreview(sqlJs: SqlJsStatic): void {
   installPressCancellation();
   installWindowDimensions();
   mapEscapeToBackButton();
+  stubSetColorScheme();
 
   const control = createPreviewControl(createPreviewServices(sqlJs));
   window.salejot = control;

@@ -4,7 +4,11 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import {
+  Appearance as NativeAppearance,
+  StatusBar,
+  useColorScheme,
+} from 'react-native';
 import { createRequiredContext } from '../../services/requiredContext';
 import { useServices } from '../../services/ServicesContext';
 import { ThemeContext } from '../../styles/ThemeContext';
@@ -44,6 +48,13 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
       )
       .catch(crashReporter.reportError);
   }, [secureStorage, crashReporter]);
+
+  // Native views, such as Android's date picker, do not read `ThemeContext`.
+  useEffect(() => {
+    NativeAppearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    );
+  }, [appearance]);
 
   function selectAppearance(selectedAppearance: Appearance): void {
     setAppearance(selectedAppearance);

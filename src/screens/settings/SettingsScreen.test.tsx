@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressButton, selectOption } from '../../../dev/testing/userActions';
 import { version } from '../../../package.json';
@@ -19,6 +20,14 @@ describe('SettingsScreen', () => {
     expect(await screen.findByText('Log your first sale or cost')).toHaveStyle({
       color: DARK_THEME.colors.textPrimary,
     });
+  });
+
+  it('applies the selected appearance to native views', async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    await openSettings();
+    await pressButton(/Appearance/);
+    await selectOption('Dark');
+    expect(setColorScheme).toHaveBeenLastCalledWith('dark');
   });
 
   it('shows the version in About', async () => {

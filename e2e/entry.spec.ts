@@ -59,6 +59,20 @@ test('a hardware keyboard types a calculation into the amount', async ({
   await expect(page.getByText('$13.50')).toBeVisible();
 });
 
+test('a repeated Save focuses the title once it is the only invalid field', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  await openAddEntry(page);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: '5', exact: true }).click();
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
+});
+
 test('every digit of an amount is visible at font scale 2 and width 360', async ({
   page,
   openApp,

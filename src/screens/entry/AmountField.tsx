@@ -61,7 +61,8 @@ export function AmountField({
         variant="amountInput"
         align="center"
         color={value === '' ? 'controlOutline' : 'textPrimary'}
-        aria-live="polite">
+        // Only `View` maps `aria-live` to this property.
+        accessibilityLiveRegion="polite">
         {display.amount}
       </FittedText>
       <View style={styles.details}>

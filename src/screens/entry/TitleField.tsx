@@ -28,9 +28,10 @@ export function TitleField({
   const { t } = useTranslation();
   const { amountFormat } = useMoney();
   const form = useForm<EntryFormValues>();
-  const { submitFailed } = useFormState({
-    subscription: { submitFailed: true },
+  const { submitFailed, modifiedSinceLastSubmit } = useFormState({
+    subscription: { submitFailed: true, modifiedSinceLastSubmit: true },
   });
+  const hasJustFailed = submitFailed && !modifiedSinceLastSubmit;
   const type = useFormField<EntryType>('type').value;
   const titleKey = createTitleKey(useFormField<string>('title').value);
   const suggestions = useTitleSuggestions()[type];
@@ -40,10 +41,10 @@ export function TitleField({
   // On a small screen the keypad hides the title and its error message.
   useEffect(() => {
     const { errors } = form.getState();
-    if (submitFailed && errors?.title && !errors.amountText) {
+    if (hasJustFailed && errors?.title && !errors.amountText) {
       inputRef.current?.focus();
     }
-  }, [form, submitFailed]);
+  }, [form, hasJustFailed]);
 
   /** Fills in the amount too, unless the owner has entered one. */
   function applySuggestion({ title, amountMinor }: TitleSuggestion): void {

@@ -22,7 +22,7 @@ export const settings = {
       'Your entries, receipts, business details and logo. They leave it only in files that you share, or in your phone’s own backup.',
     serverTitle: 'Kept on our server',
     serverText:
-      'Your e-mail, your password in scrambled form, and whether you have Pro.',
+      'Your e-mail, your password in scrambled form, and whether you have Pro. Feedback that you send reaches us by e-mail.',
     crashTitle: 'Crash reports',
     crashText:
       'If something breaks, we get the kind of error and where in the app it happened. Never your entries.',

@@ -48,6 +48,11 @@ const restrictedSyntax = [
       'JSXAttribute[name.name=/^(label|title|subtitle|message|placeholder|aria-label|accessibilityLabel)$/] > Literal',
     message: 'Text that users see comes from i18next.',
   },
+  {
+    selector:
+      ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal',
+    message: 'React Native renders a string only inside Text.',
+  },
   { selector: "Property[key.name='presentation']", message: MODAL_MESSAGE },
   {
     selector: "NewExpression[callee.name='Date'][arguments.length=0]",

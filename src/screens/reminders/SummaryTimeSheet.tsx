@@ -45,7 +45,6 @@ export function SummaryTimeSheet({
       onClose={onClose}
       actions={
         <>
-          {' '}
           {update.isError && (
             <Banner tone="danger" message={t('shared.saveFailed')} />
           )}

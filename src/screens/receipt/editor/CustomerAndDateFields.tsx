@@ -54,5 +54,5 @@ export function CustomerAndDateFields(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  customer: { flexGrow: 1, flexShrink: 1 },
+  customer: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -37,6 +37,11 @@ const usesByRegion: Record<
   Record<string, CldrCurrencyUse | undefined>[]
 > = currencyData.supplemental.currencyData.region;
 
+/** Returns the currency's smallest unit in hundredths: 100 for JPY, 1 for USD. */
+export function getSmallestUnitMinor(fractionDigitCount: number): number {
+  return fractionDigitCount === 0 ? 100 : 1;
+}
+
 export function getCurrency(code: string): Currency {
   const names = namesByCode[code];
   return {

@@ -1,3 +1,4 @@
+import { getSmallestUnitMinor } from './currencies';
 import type { DecimalSeparator } from './moneyFormat';
 import { normalizeDigits } from './numberText';
 
@@ -53,7 +54,7 @@ export function calculateLineTotal(
   { quantityThousandths, unitPriceMinor }: LineAmounts,
   fractionDigitCount: number,
 ): number {
-  const smallestUnitMinor = fractionDigitCount === 0 ? 100n : 1n;
+  const smallestUnitMinor = BigInt(getSmallestUnitMinor(fractionDigitCount));
   const divisor = 1000n * smallestUnitMinor;
   const product = BigInt(quantityThousandths) * BigInt(unitPriceMinor);
   return Number(((product + divisor / 2n) / divisor) * smallestUnitMinor);

@@ -1,4 +1,4 @@
-import { getCurrency } from '../currencies';
+import { getCurrency, getSmallestUnitMinor } from '../currencies';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -8,7 +8,7 @@ export function calculatePricePerMonth(
   currencyCode: string,
 ): number {
   const { fractionDigitCount } = getCurrency(currencyCode);
-  const smallestUnitMinor = fractionDigitCount === 0 ? 100 : 1;
+  const smallestUnitMinor = getSmallestUnitMinor(fractionDigitCount);
   const unitCount = yearlyPriceMinor / (MONTHS_PER_YEAR * smallestUnitMinor);
   return Math.round(unitCount) * smallestUnitMinor;
 }

@@ -1,10 +1,9 @@
 import type { EntryFilter, EntryType } from '../entry';
 import type { Comparison } from '../figures/comparison';
 import type { Figures } from '../figures/overview';
-import { divideRounded } from '../figures/ratios';
 import type { DateRange } from '../localDate';
 import type { Calendar } from '../periods';
-import { calculateProfit, type TitleGroup, type Totals } from '../totals';
+import { getTypeTotal, type TitleGroup, type Totals } from '../totals';
 import {
   findBestDay,
   findStrongestWeekday,
@@ -12,8 +11,6 @@ import {
 } from './salesPatterns';
 
 export const MIN_INSIGHT_ENTRY_COUNT = 3;
-/** 100.00, the money in that a margin is stated for. */
-export const MARGIN_BASE_MINOR = 10_000n;
 
 export interface RisingCost {
   title: string;
@@ -44,9 +41,6 @@ export interface SalesPatternInsight extends InsightBase, SalesPattern {
 export interface MarginInsight extends InsightBase {
   kind: 'margin';
   totals: Totals;
-  isLoss: boolean;
-  /** Money out per `MARGIN_BASE_MINOR` of money in. */
-  spentMinor: bigint;
 }
 
 export interface RisingCostInsight extends InsightBase, RisingCost {
@@ -105,10 +99,12 @@ function createTopGroupInsight(
   if (!group) {
     return null;
   }
-  const filter = { type, range, title: group.title };
-  return type === 'in'
-    ? { kind: 'topSource', group, typeTotalMinor: figures.inMinor, filter }
-    : { kind: 'topCost', group, typeTotalMinor: figures.outMinor, filter };
+  return {
+    kind: type === 'in' ? 'topSource' : 'topCost',
+    group,
+    typeTotalMinor: getTypeTotal(figures, type),
+    filter: { type, range, title: group.title },
+  };
 }
 
 function createSalesPatternInsight(
@@ -125,17 +121,10 @@ function createMarginInsight({
   range,
   figures,
 }: InsightInput): MarginInsight | null {
-  const { inMinor, outMinor } = figures;
-  if (inMinor === 0n || outMinor === 0n) {
+  if (figures.inMinor === 0n || figures.outMinor === 0n) {
     return null;
   }
-  return {
-    kind: 'margin',
-    totals: figures,
-    isLoss: calculateProfit(figures) < 0n,
-    spentMinor: divideRounded(MARGIN_BASE_MINOR * outMinor, inMinor),
-    filter: { range },
-  };
+  return { kind: 'margin', totals: figures, filter: { range } };
 }
 
 function createRisingCostInsight({

@@ -4,6 +4,7 @@ import { type LayoutChangeEvent, View } from 'react-native';
 import { AppText, type AppTextProps } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { GradientIcon } from '../../components/GradientIcon';
+import { getSmallestUnitMinor } from '../../domain/currencies';
 import type { EntryType } from '../../domain/entry';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { radius, spacing } from '../../styles/metrics';
@@ -23,7 +24,7 @@ export function SampleCards(): ReactNode {
   const styles = useStyles();
   const { currency } = useMoney();
   const [scale, setScale] = useState(0);
-  const unitMinor = currency.fractionDigitCount === 0 ? 100 : 1;
+  const unitMinor = getSmallestUnitMinor(currency.fractionDigitCount);
   const inMinor = SAMPLE_AMOUNTS.in * unitMinor;
   const outMinor = SAMPLE_AMOUNTS.out * unitMinor;
 

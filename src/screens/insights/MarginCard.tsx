@@ -1,28 +1,26 @@
 import type { ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
+import type { MarginInsight } from '../../domain/insights/insights';
 import {
+  calculateSpentPerBase,
   MARGIN_BASE_MINOR,
-  type MarginInsight,
-} from '../../domain/insights/insights';
+} from '../../domain/insights/margin';
 import { calculateProfit } from '../../domain/totals';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { type ComparisonBar, ComparisonBars } from './ComparisonBars';
 import { InsightCard } from './InsightCard';
 import { createSentenceElements } from './sentenceElements';
 
-export function MarginCard({
-  kind,
-  filter,
-  totals,
-  isLoss,
-  spentMinor,
-}: MarginInsight): ReactNode {
+export function MarginCard({ kind, filter, totals }: MarginInsight): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useMoney();
+  const { currency, formatMoney } = useMoney();
+  const profitMinor = calculateProfit(totals);
+  const isLoss = profitMinor < 0n;
+  const spentMinor = calculateSpentPerBase(totals, currency.fractionDigitCount);
   const bars: ComparisonBar[] = [
     {
       label: t(isLoss ? 'shared.entryTypes.in' : 'insights.margin.kept'),
-      amountMinor: isLoss ? totals.inMinor : calculateProfit(totals),
+      amountMinor: isLoss ? totals.inMinor : profitMinor,
       color: 'moneyInFill',
     },
     {

@@ -56,22 +56,26 @@ describe('calculateProfitChange', () => {
   }
 
   it.each([
-    [100, 100, 'same', 0],
-    [100, 150, 'more', 50],
-    [100, 0, 'less', 100],
-    [-100, 50, 'recovered', 150],
-    [-100, -40, 'smallerLoss', 60],
-    [-100, -140, 'worse', 40],
-    [100, -40, 'worse', 140],
+    [100, 100, 'same', 'none', 0],
+    [100, 150, 'more', 'up', 50],
+    [100, 0, 'less', 'down', 100],
+    [-100, 50, 'recovered', 'up', 150],
+    [-100, -40, 'smallerLoss', 'up', 60],
+    [-100, -140, 'worse', 'down', 40],
+    [100, -40, 'worse', 'down', 140],
   ])(
-    'classifies %i then %i as %s by %i',
-    (previous, current, trend, difference) => {
+    'classifies %i then %i as %s, %s by %i',
+    (previous, current, trend, direction, difference) => {
       const change = calculateProfitChange({
         previousTotals: buildTotals(previous),
         currentTotals: buildTotals(current),
       });
 
-      expect(change).toEqual({ trend, differenceMinor: BigInt(difference) });
+      expect(change).toEqual({
+        trend,
+        direction,
+        differenceMinor: BigInt(difference),
+      });
     },
   );
 });

@@ -23,14 +23,26 @@ export interface Comparison extends ComparedRanges {
 }
 
 /** `more` and `less` compare two profits. The last three involve a loss. */
-export type ProfitTrend =
+type ProfitTrend =
   'same' | 'more' | 'less' | 'recovered' | 'smallerLoss' | 'worse';
+
+export type ChangeDirection = 'up' | 'down' | 'none';
 
 interface ProfitChange {
   trend: ProfitTrend;
+  direction: ChangeDirection;
   /** Never negative. */
   differenceMinor: bigint;
 }
+
+const TREND_DIRECTIONS: Record<ProfitTrend, ChangeDirection> = {
+  same: 'none',
+  more: 'up',
+  recovered: 'up',
+  smallerLoss: 'up',
+  less: 'down',
+  worse: 'down',
+};
 
 const RUNNING_PERIOD_DURATIONS = {
   today: { days: 1 },
@@ -71,8 +83,10 @@ export function calculateProfitChange({
 }: Pick<Comparison, 'currentTotals' | 'previousTotals'>): ProfitChange {
   const currentMinor = calculateProfit(currentTotals);
   const previousMinor = calculateProfit(previousTotals);
+  const trend = getProfitTrend(currentMinor, previousMinor);
   return {
-    trend: getProfitTrend(currentMinor, previousMinor),
+    trend,
+    direction: TREND_DIRECTIONS[trend],
     differenceMinor: getAbsoluteAmount(currentMinor - previousMinor),
   };
 }

@@ -15,6 +15,11 @@ export const home = {
     smallerLoss: '{{amount}} smaller than {{baseline}}',
     worse: '{{amount}} worse than {{baseline}}',
   },
+  profitChangeToDate: {
+    up: 'So far, {{amount}} better than {{baseline}}',
+    down: 'So far, {{amount}} worse than {{baseline}}',
+    none: 'So far, the same as {{baseline}}',
+  },
   baselines: {
     today: 'yesterday',
     thisWeek: 'this time last week',
@@ -22,7 +27,7 @@ export const home = {
     lastMonth: 'the month before',
     thisYear: 'this time last year',
     custom_one: 'the day before',
-    custom_other: 'the {{dayCount}} days before',
+    custom_other: 'the {{countText}} days before',
   },
   percentChange: {
     up: { badge: '+{{percent}}%', description: 'up {{percent}}%' },
@@ -73,7 +78,7 @@ export const home = {
       seeAllLabel: 'See all sources',
       allTitle: 'Where money came from',
       summary_one: 'from 1 source',
-      summary_other: 'from {{groupCount}} sources',
+      summary_other: 'from {{countText}} sources',
       emptyTitle: 'No money in for this period',
     },
     out: {
@@ -81,7 +86,7 @@ export const home = {
       seeAllLabel: 'See all costs',
       allTitle: 'Where money went',
       summary_one: 'on 1 kind of cost',
-      summary_other: 'on {{groupCount}} kinds of cost',
+      summary_other: 'on {{countText}} kinds of cost',
       emptyTitle: 'No money out for this period',
     },
     emptyMessage: 'Choose another period to see more.',

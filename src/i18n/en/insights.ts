@@ -34,7 +34,7 @@ export const insights = {
     lastMonth: 'in the month before',
     thisYear: 'by this time last year',
     custom_one: 'on the day before',
-    custom_other: 'in the {{dayCount}} days before',
+    custom_other: 'in the {{countText}} days before',
   },
   topSource: {
     part: '<entryTitle/> brought in {{amount}}, {{share}} of your money in.',

@@ -89,8 +89,33 @@ describe('comparison', () => {
   });
 });
 
+describe('comparison of a period with a future cost', () => {
+  const entries = [
+    { date: '2027-02-01', amountMinor: 5000 },
+    { date: '2027-02-01', amountMinor: 4000, type: 'out' },
+    ...SALE_AND_COST,
+    { date: '2027-03-31', amountMinor: 50_000, type: 'out' },
+  ];
+
+  it('limits the caption of a loss to the elapsed days', async () => {
+    await renderApp({ entries });
+
+    await findButton('Loss, −$430.50');
+
+    expect(
+      screen.getByText('So far, $59.50 better than this time last month'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows no change badge on the total that includes it', async () => {
+    await renderApp({ entries });
+
+    expect(await findButton(/^Money out, \$530.50/)).not.toHaveTextContent(/%/);
+  });
+});
+
 describe('empty states', () => {
-  it('invites the first entry in an empty journal', async () => {
+  it('shows the first-entry prompt in an empty journal', async () => {
     await renderApp();
 
     expect(

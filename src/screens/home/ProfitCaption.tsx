@@ -5,8 +5,8 @@ import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import {
   calculateProfitChange,
+  type ChangeDirection,
   type Comparison,
-  type ProfitTrend,
 } from '../../domain/figures/comparison';
 import type {
   CurrentOverview,
@@ -18,13 +18,10 @@ import { spacing } from '../../styles/metrics';
 import { useBaselineText } from './useBaselineText';
 import { useLastUpdatedText } from './useLastUpdatedText';
 
-const TREND_ICONS: Record<ProfitTrend, IconName> = {
-  same: 'equals',
-  more: 'arrow-trend-up',
-  recovered: 'arrow-trend-up',
-  smallerLoss: 'arrow-trend-up',
-  less: 'arrow-trend-down',
-  worse: 'arrow-trend-down',
+const DIRECTION_ICONS: Record<ChangeDirection, IconName> = {
+  up: 'arrow-trend-up',
+  down: 'arrow-trend-down',
+  none: 'equals',
 };
 
 interface ProfitCaptionProps {
@@ -41,8 +38,14 @@ export function ProfitCaption({ overview }: ProfitCaptionProps): ReactNode {
     return <AppText variant="label">{lastUpdatedText}</AppText>;
   }
   const { figures, range, isJournalEmpty } = overview;
-  if (figures.comparison) {
-    return <ProfitChange comparison={figures.comparison} />;
+  const { comparison, entryCount } = figures;
+  if (comparison) {
+    return (
+      <ProfitChange
+        comparison={comparison}
+        hasFutureEntries={entryCount > comparison.currentTotals.entryCount}
+      />
+    );
   }
   return (
     <AppText variant="label">
@@ -51,19 +54,29 @@ export function ProfitCaption({ overview }: ProfitCaptionProps): ReactNode {
   );
 }
 
-function ProfitChange({ comparison }: { comparison: Comparison }): ReactNode {
+interface ProfitChangeProps {
+  comparison: Comparison;
+  /** If true, the displayed profit includes entries that `comparison` omits. */
+  hasFutureEntries: boolean;
+}
+
+function ProfitChange({
+  comparison,
+  hasFutureEntries,
+}: ProfitChangeProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useMoney();
   const baseline = useBaselineText('home', comparison);
-  const { trend, differenceMinor } = calculateProfitChange(comparison);
+  const { trend, direction, differenceMinor } =
+    calculateProfitChange(comparison);
+  const values = { amount: formatMoney(differenceMinor), baseline };
   return (
     <View style={styles.change}>
-      <Icon name={TREND_ICONS[trend]} size={13} />
+      <Icon name={DIRECTION_ICONS[direction]} size={13} />
       <AppText variant="label" style={styles.changeText}>
-        {t(`home.profitChange.${trend}`, {
-          amount: formatMoney(differenceMinor),
-          baseline,
-        })}
+        {hasFutureEntries
+          ? t(`home.profitChangeToDate.${direction}`, values)
+          : t(`home.profitChange.${trend}`, values)}
       </AppText>
     </View>
   );

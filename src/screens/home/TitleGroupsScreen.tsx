@@ -18,7 +18,7 @@ import {
   useTitleGroups,
 } from '../../hooks/figures/useTitleGroups';
 import { useJournalRefresh } from '../../hooks/journal/useJournalRefresh';
-import { useLocale } from '../../hooks/locale/useLocale';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useMoney } from '../../hooks/locale/useMoney';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../styles/metrics';
@@ -82,10 +82,10 @@ interface ListSummaryProps {
 /** The total of the rows, or the state that explains why there are none. */
 function ListSummary({ type, list }: ListSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { formatCount } = useLocale();
+  const getCountOptions = useCountOptions();
   const { formatMoney } = useMoney();
   const refreshJournal = useJournalRefresh();
-  const count = list.groups.length;
+  const groupCount = list.groups.length;
 
   if (list.status === 'pending') {
     return <RowsShimmer rowCount={6} />;
@@ -95,7 +95,7 @@ function ListSummary({ type, list }: ListSummaryProps): ReactNode {
       <LoadError title={t('home.stale.message')} onRetry={refreshJournal} />
     );
   }
-  if (count === 0) {
+  if (groupCount === 0) {
     return (
       <Card>
         <StateMessage
@@ -110,10 +110,7 @@ function ListSummary({ type, list }: ListSummaryProps): ReactNode {
     <View style={styles.total}>
       <FittedText variant="display">{formatMoney(list.totalMinor)}</FittedText>
       <AppText variant="label" color="textSecondary">
-        {t(`home.groups.${type}.summary`, {
-          count,
-          groupCount: formatCount(count),
-        })}
+        {t(`home.groups.${type}.summary`, getCountOptions(groupCount))}
       </AppText>
     </View>
   );

@@ -69,7 +69,10 @@ export function TotalCard({ type, overview }: TotalCardProps): ReactNode {
   );
 }
 
-/** Returns null without a base to compare with, or if the change rounds to 0%. */
+/**
+ * Returns null without a base to compare with, if the change rounds to 0%, or
+ * if the total of `type` includes future entries, which the comparison omits.
+ */
 function usePercentChangeText(
   type: EntryType,
   overview: Overview,
@@ -79,11 +82,13 @@ function usePercentChangeText(
     return null;
   }
   const { currentTotals, previousTotals } = overview.figures.comparison;
+  const currentMinor = getTypeTotal(currentTotals, type);
+  const hasFutureEntries = getTypeTotal(overview.figures, type) > currentMinor;
   const change = calculatePercentChange(
-    getTypeTotal(currentTotals, type),
+    currentMinor,
     getTypeTotal(previousTotals, type),
   );
-  if (change === null || change === 0) {
+  if (change === null || change === 0 || hasFutureEntries) {
     return null;
   }
   const direction = change > 0 ? 'up' : 'down';

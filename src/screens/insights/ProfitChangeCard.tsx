@@ -32,8 +32,9 @@ export function ProfitChangeCard({
   const baseline = useBaselineText('insights', comparison);
   const { currentRange, currentTotals, previousRange, previousTotals } =
     comparison;
-  const { trend, differenceMinor } = calculateProfitChange(comparison);
-  const isDecline = trend === 'less' || trend === 'worse';
+  const { trend, direction, differenceMinor } =
+    calculateProfitChange(comparison);
+  const isDecline = direction === 'down';
 
   function createBar(
     range: DateRange,

@@ -1,5 +1,5 @@
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
-import type { EntryFilter } from '../../domain/entry';
+import { ENTRY_TYPES, type EntryFilter } from '../../domain/entry';
 import type { LocalDate } from '../../domain/localDate';
 import { createTitleKey, normalizeSearchText } from '../../domain/searchText';
 import type { Totals } from '../../domain/totals';
@@ -24,7 +24,7 @@ export function selectFilteredEntries(
     // The title index has the type before the date, so it needs both bound.
     query = query
       .where('entry.title_key', '=', createTitleKey(title))
-      .where('entry.type', 'in', type ? [type] : ['in', 'out']);
+      .where('entry.type', 'in', type ? [type] : ENTRY_TYPES);
   } else if (type !== undefined) {
     query = query.where('entry.type', '=', type);
   }

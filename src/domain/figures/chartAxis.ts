@@ -18,12 +18,12 @@ interface AbbreviatedAmount {
 
 /** Returns the smallest round amount that no bar of `buckets` exceeds. */
 export function calculateAxisMaximum(buckets: readonly Totals[]): bigint {
-  const tallestMinor = findMaxAmount(
+  const largestAmountMinor = findMaxAmount(
     buckets.flatMap(bucket => [bucket.inMinor, bucket.outMinor]),
   );
   for (let scale = 1n; ; scale *= 10n) {
     const maximum = ROUND_MAXIMUMS_MINOR.find(
-      candidate => candidate * scale >= tallestMinor,
+      candidate => candidate * scale >= largestAmountMinor,
     );
     if (maximum !== undefined) {
       return maximum * scale;

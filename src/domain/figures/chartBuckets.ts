@@ -35,11 +35,14 @@ export function createChartSeries(
 ): ChartSeries {
   const unit = getBucketUnit(range);
   const bucketRanges = splitRange(range, unit, weekStartsOn);
-  // Empty future months would squeeze the elapsed ones into a corner.
-  const lastUsedDate = getLaterDate(today, dailyTotals.at(-1)?.date ?? today);
+  // Empty future months are omitted, which widens the remaining buckets.
+  const lastChartedDate = getLaterDate(
+    today,
+    dailyTotals.at(-1)?.date ?? today,
+  );
   const chartedRanges =
     unit === 'month'
-      ? bucketRanges.filter(({ start }) => start <= lastUsedDate)
+      ? bucketRanges.filter(({ start }) => start <= lastChartedDate)
       : bucketRanges;
   return { unit, buckets: sumByRange(dailyTotals, chartedRanges) };
 }

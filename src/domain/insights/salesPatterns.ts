@@ -16,7 +16,7 @@ import { type DailyTotals, sumTotals } from '../totals';
 const DAYS_PER_WEEK = 7;
 const MAX_SERIES_DAYS = 31;
 const MIN_WEEKDAY_SAMPLE_DAYS = 28;
-/** Sales on fewer dates are a coincidence rather than a weekly pattern. */
+/** The minimum sample size of the peak weekday, which excludes one outlier. */
 const MIN_WEEKDAY_SALES_DATES = 3;
 
 export interface SalesPoint {
@@ -93,7 +93,7 @@ function listSalesDays(
   return dailyTotals.filter(day => day.inMinor > 0n && day.date <= today);
 }
 
-/** Returns the point that exceeds all others, of which there must be some. */
+/** Returns the unique maximum of `points`, if there are at least two. */
 function findPeak<Point extends SalesPoint>(
   points: readonly Point[],
 ): Point | undefined {

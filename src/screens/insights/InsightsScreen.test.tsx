@@ -86,6 +86,18 @@ describe('sentences', () => {
       ),
     ).toBeOnTheScreen();
   });
+
+  it('does not parse a share of <1% as markup', async () => {
+    await openInsights({
+      entries: buildEntries(300, index => ({ title: `Order ${index}` })),
+    });
+
+    expect(
+      await screen.findByText(
+        'Order 0 brought in $10.00, <1% of your money in.',
+      ),
+    ).toBeOnTheScreen();
+  });
 });
 
 describe('states', () => {

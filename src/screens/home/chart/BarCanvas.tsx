@@ -39,10 +39,10 @@ export const BarCanvas = memo(function BarCanvasView({
   scrollOffset,
 }: BarCanvasProps): ReactNode {
   const { colors } = useTheme();
-  const growth = useSharedValue(0);
+  const heightScale = useSharedValue(0);
   const transform = useDerivedValue(() => [
     { translateX: -scrollOffset.get() },
-    { scaleY: growth.get() },
+    { scaleY: heightScale.get() },
   ]);
   const barWidth = Math.min(
     MAX_BAR_WIDTH,
@@ -52,8 +52,8 @@ export const BarCanvas = memo(function BarCanvasView({
   const barRadius = barWidth / 3;
 
   useEffect(() => {
-    growth.set(withTiming(1, { duration: MOTION_DURATION_MS }));
-  }, [growth]);
+    heightScale.set(withTiming(1, { duration: MOTION_DURATION_MS }));
+  }, [heightScale]);
 
   function renderBars(type: EntryType): ReactNode {
     const centerOffset = type === 'in' ? -barWidth - barGap / 2 : barGap / 2;

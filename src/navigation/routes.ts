@@ -17,7 +17,7 @@ export type TabParamList = {
 
 export type StackParamList = {
   Welcome: undefined;
-  CreateAccount: undefined;
+  CreateAccount: { email?: string } | undefined;
   SignIn: { email?: string } | undefined;
   ForgotPassword: { email?: string } | undefined;
 

@@ -1,7 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { useFormField } from '../../components/form/useFormField';
 import {
   validateEmail,
   validateNewPassword,
@@ -17,6 +16,7 @@ import { FooterLink } from './FooterLink';
 
 export function CreateAccountScreen({
   navigation,
+  route,
 }: StackScreenProps<'CreateAccount'>): ReactNode {
   const { t } = useTranslation();
   const { signUp } = useAuthActions();
@@ -24,7 +24,7 @@ export function CreateAccountScreen({
 
   return (
     <RequestForm
-      initialValues={{ email: '', password: '' }}
+      initialValues={{ email: route.params?.email ?? '', password: '' }}
       validators={{ email: validateEmail, password: validateNewPassword }}
       onSubmit={signUp}>
       <AuthFormLayout
@@ -33,22 +33,12 @@ export function CreateAccountScreen({
         <EmailField nextFieldRef={passwordRef} />
         <NewPasswordField ref={passwordRef} />
         <SubmitButton label={t('auth.createAccount')} />
-        <SignInLink
+        <FooterLink
+          prompt={t('auth.createAccountForm.signInPrompt')}
+          label={t('auth.signIn')}
           onPress={email => navigation.replace('SignIn', { email })}
         />
       </AuthFormLayout>
     </RequestForm>
-  );
-}
-
-function SignInLink({ onPress }: { onPress(email: string): void }): ReactNode {
-  const { t } = useTranslation();
-  const email = useFormField<string>('email').value;
-  return (
-    <FooterLink
-      prompt={t('auth.createAccountForm.signInPrompt')}
-      label={t('auth.signIn')}
-      onPress={() => onPress(email)}
-    />
   );
 }

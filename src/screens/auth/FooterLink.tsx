@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppPressable, type PressHandler } from '../../components/AppPressable';
+import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
+import { useFormField } from '../../components/form/useFormField';
 import { minHeight } from '../../styles/metrics';
 
 interface FooterLinkProps {
   prompt: string;
   label: string;
-  onPress: PressHandler;
+  /** Receives the value of the surrounding form's `email` field. */
+  onPress(email: string): void;
 }
 
 /** The link between Sign in and Create account, at the end of the screen. */
@@ -16,8 +18,9 @@ export function FooterLink({
   label,
   onPress,
 }: FooterLinkProps): ReactNode {
+  const email = useFormField<string>('email').value;
   return (
-    <AppPressable onPress={onPress} style={styles.link}>
+    <AppPressable onPress={() => onPress(email)} style={styles.link}>
       <AppText color="textSecondary" align="center">
         {prompt} <AppText variant="bodyStrong">{label}</AppText>
       </AppText>

@@ -96,6 +96,15 @@ test('editing the password clears its refusal', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
+test('the address carries over to Create account', async () => {
+  const app = await openFilledSignIn();
+
+  await pressButton(/New here/);
+
+  expect(screen.getByText('Start your journal')).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(app.user.email);
+});
+
 test('shows the offline notice before any request', async () => {
   const app = await openFilledSignIn();
 

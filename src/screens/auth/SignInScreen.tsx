@@ -40,7 +40,7 @@ export function SignInScreen({
         <FooterLink
           prompt={t('auth.signInForm.createAccountPrompt')}
           label={t('auth.createAccount')}
-          onPress={() => navigation.replace('CreateAccount')}
+          onPress={email => navigation.replace('CreateAccount', { email })}
         />
       </AuthFormLayout>
     </RequestForm>

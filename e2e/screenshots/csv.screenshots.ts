@@ -16,6 +16,11 @@ const FAULTY_ROWS = `
 22/02/2027,,23.00,,,
 46440,Market stall,108.00,,,`;
 
+const OPTIONAL_ROWS = `Date,Item,Sales,Card sales,Costs
+2027-03-24,Market stall,118.50,40.00,
+,Bread order,76.00,,
+2027-03-24,Daily total,194.50,40.00,`;
+
 const LONGEST_VALUES = `Date,Title,Amount
 2027-03-24,Three-tier wedding cake with sugar flowers and hand delivery,-€999999999.99
 2027-03-24,Market stall,118.50
@@ -131,6 +136,26 @@ test('CSV import with refused rows and matches', async ({
   await pressButton(page, 'See all 4');
   await page.getByRole('dialog').getByText('Line 10').waitFor();
   await captureScreen('csv-import-row-errors-sheet');
+});
+
+test('CSV import of optional rows', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  const phone = await openApp();
+  await phone.navigate('CsvImport');
+  await pickFile(page, OPTIONAL_ROWS);
+  await page.getByText('Columns not imported').waitFor();
+  await captureScreen('csv-import-unused-columns');
+
+  await pressButton(page, 'Continue');
+  await page.getByText('Titled like a total').scrollIntoViewIfNeeded();
+  await captureScreen('csv-import-row-questions');
+
+  await pressButton(page, 'Rows without a date');
+  await page.getByText('Use the date above').waitFor();
+  await captureScreen('csv-import-question-rows');
 });
 
 test('CSV import of the longest values', async ({

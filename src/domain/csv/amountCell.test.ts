@@ -14,12 +14,15 @@ function parseCell(cell) {
 test.each([
   '1234',
   '+1234',
+  '1234+',
   '$1,234.00',
   '1.234,00 €',
   '1\u00a0234',
   "CHF 1'234.–",
   'Rs. 1,234/-',
   '1234.0000',
+  '1234.0000000000002',
+  '1233.9999999999998',
   '１２３４',
 ])('reads %s as a positive amount', cell => {
   expect(parseCell(cell)).toEqual({ isNegative: false, amountMinor: 123400 });

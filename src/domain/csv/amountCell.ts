@@ -2,6 +2,7 @@ import {
   type AmountFormat,
   type AmountResult,
   parseAmount,
+  validateAmount,
 } from '../amountInput';
 import type { DecimalSeparator } from '../moneyFormat';
 import { normalizeDigits, normalizeNumberText } from '../numberText';
@@ -21,6 +22,7 @@ const NEGATIVE_FORMS = [
   /^(.*\d[^\d/]*)[-−–](\D*)$/,
   /^(\D*)\((.*\d.*)\)$/,
 ];
+const POSITIVE_FORM = /^(\D*)\+|\+(\D*)$/;
 /** `12,-` and `12.–` mean twelve with no cents. */
 const ZERO_CENTS_DASH = /(\d)[.,][-–]+/;
 /** `12 50` and `12'50` must not read as 1250. */
@@ -30,6 +32,11 @@ const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const DECIMAL_POINT_NUMBER =
   /^[\d,]*\.(\d{1,2}|\d{4,})$|^\d+(,\d{2,3})+,\d{3}$/;
 const DECIMAL_COMMA_NUMBER = /^[\d.]*,(\d{1,2}|\d{4,})$|^\d+(\.\d{3}){2,}$/;
+/** Zeros, or a floating-point error, after the second decimal. */
+const EXCESS_DECIMALS = {
+  '.': /^([\d,]*\.\d\d)(0+|0{6}\d+|9{6}\d+)$/,
+  ',': /^([\d.]*,\d\d)(0+|0{6}\d+|9{6}\d+)$/,
+};
 
 export function splitAmountCell(cell: string): AmountCell {
   if (PLAIN_NUMBER.test(cell)) {
@@ -38,7 +45,7 @@ export function splitAmountCell(cell: string): AmountCell {
   }
   const text = normalizeDigits(cell).replace(ZERO_CENTS_DASH, '$1');
   const negativeForm = NEGATIVE_FORMS.find(form => form.test(text));
-  const magnitude = text.replace(negativeForm ?? /^(\D*)\+(.*)$/, '$1$2');
+  const magnitude = text.replace(negativeForm ?? POSITIVE_FORM, '$1$2');
   return {
     numberText: MALFORMED_GROUP.test(magnitude)
       ? magnitude
@@ -51,6 +58,10 @@ export function splitAmountCell(cell: string): AmountCell {
 /** Tests for what fills an unused cell: nothing, zero or a dash. */
 export function isAmountEmpty({ numberText }: AmountCell): boolean {
   return /^([0.,]*|\p{Sc}?[-–—]+\p{Sc}?)$/u.test(numberText);
+}
+
+export function isAmountNumeric({ numberText }: AmountCell): boolean {
+  return /^[\d.,]+$/.test(numberText);
 }
 
 /** Tests for a number like `1,250`, whose separator can be of either kind. */
@@ -72,17 +83,18 @@ export function inferDecimalSeparator(
   return DECIMAL_COMMA_NUMBER.test(numberText) ? ',' : null;
 }
 
-/** Returns the magnitude. Accepts zeros after the second decimal. */
+/** Returns the magnitude. Reads `4.5000` and `4.499999999999999` as 4.50. */
 export function parseAmountCell(
-  { numberText }: AmountCell,
+  amount: AmountCell,
   format: AmountFormat,
 ): AmountResult {
-  if (/[^\d.,]/.test(numberText)) {
+  if (!isAmountNumeric(amount)) {
     return { error: 'malformed' };
   }
-  const paddedFraction =
-    format.decimalSeparator === '.'
-      ? /^([\d,]*\.\d\d)0+$/
-      : /^([\d.]*,\d\d)0+$/;
-  return parseAmount(numberText.replace(paddedFraction, '$1'), format);
+  const [, numberText = amount.numberText, excessDigits = ''] =
+    EXCESS_DECIMALS[format.decimalSeparator].exec(amount.numberText) ?? [];
+  const result = parseAmount(numberText, format);
+  return 'amountMinor' in result && excessDigits.startsWith('9')
+    ? validateAmount(result.amountMinor + 1)
+    : result;
 }

@@ -1,6 +1,13 @@
 import { isCurrencyLabel } from '../currencyLabels';
 import { COLUMN_LABELS, normalizeLabel } from './vocabulary';
 
+export interface SheetColumn {
+  /** Empty if the column has no header cell. */
+  name: string;
+  /** Undefined if the column is empty in the first records. */
+  sampleValue: string | undefined;
+}
+
 /** The roles that the owner can assign. */
 export const EDITABLE_ROLES = [
   'date',
@@ -32,22 +39,10 @@ const CONFLICTING_ROLES: Partial<Record<EditableRole, EditableRole[]>> = {
 
 const DATE_PATTERN_HINT = /\([dmy]+([./-][dmy]+)+\)/i;
 
-export interface MappingSuggestion {
-  columnMapping: ColumnMapping;
-  /** True if the names allow another choice of the amount columns. */
-  isAmbiguous: boolean;
-}
-
-export function suggestColumnMapping(
+export function matchColumnNames(
   columnNames: readonly string[],
-): MappingSuggestion {
-  const labels = columnNames.map(normalizeColumnName);
-  const columnMapping = resolveAmountRoles(matchRoles(labels));
-  const candidateCount = labels.filter(label =>
-    AMOUNT_ROLES.some(role => COLUMN_LABELS[role].includes(label)),
-  ).length;
-  const usedCount = AMOUNT_ROLES.filter(role => role in columnMapping).length;
-  return { columnMapping, isAmbiguous: candidateCount > usedCount };
+): ColumnMapping {
+  return resolveAmountRoles(matchRoles(columnNames.map(normalizeColumnName)));
 }
 
 /** Returns the first role without which `mapping` cannot yield entries. */
@@ -83,7 +78,7 @@ export function assignColumn(
  * Removes a currency or a date pattern, as in `Amount (EUR)`. Another unit
  * stays, so that `Amount (cents)` is not taken for the amount.
  */
-function normalizeColumnName(columnName: string): string {
+export function normalizeColumnName(columnName: string): string {
   return normalizeLabel(columnName.replace(DATE_PATTERN_HINT, '')).replace(
     / (\S+)$/,
     (suffix, word: string) => (isCurrencyLabel(word) ? '' : suffix),
@@ -112,7 +107,7 @@ function resolveAmountRoles(mapping: ColumnMapping): ColumnMapping {
     : mapping;
 }
 
-function omitRoles(
+export function omitRoles(
   mapping: ColumnMapping,
   roles: readonly ColumnRole[],
 ): ColumnMapping {

@@ -15,22 +15,25 @@ test.each([
   'Thursday, March 4, 2027 9:05 PM',
   '4. März 2027',
   '4 de marzo de 2027',
-])('reads %s as 4 March in both orders', cell => {
+])('reads %s as 4 March in every order', cell => {
   expect(parseDateCell(cell)).toEqual({
     dayFirst: '2027-03-04',
     monthFirst: '2027-03-04',
+    yearFirst: '2027-03-04',
   });
 });
 
-test.each(['3/4/2027', '03.04.27', '03-04-2027 10:15'])(
-  'returns both readings of %s',
-  cell => {
-    expect(parseDateCell(cell)).toEqual({
-      dayFirst: '2027-04-03',
-      monthFirst: '2027-03-04',
-    });
-  },
-);
+test.each([
+  ['3/4/2027', null],
+  ['03-04-2027 10:15', null],
+  ['03.04.27', '2003-04-27'],
+])('returns each reading of %s', (cell, yearFirst) => {
+  expect(parseDateCell(cell)).toEqual({
+    dayFirst: '2027-04-03',
+    monthFirst: '2027-03-04',
+    yearFirst,
+  });
+});
 
 test.each([
   '',

@@ -4,7 +4,9 @@ import { normalizeDigits } from '../numberText';
 import { normalizeSearchText } from '../searchText';
 import { MONTH_NAMES } from './vocabulary';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The date that a cell holds under each order, or null if it is invalid. */
 export type DateCandidates = Record<DateOrder, LocalDate | null>;
@@ -32,17 +34,17 @@ export function parseDateCell(cell: string): DateCandidates {
   if (yearFirstMatch) {
     const [, year = '', month = '', day = ''] = yearFirstMatch;
     const date = createDate(year, month, day);
-    return { dayFirst: date, monthFirst: date };
+    return { dayFirst: date, monthFirst: date, yearFirst: date };
   }
 
-  const [, first = '', second = '', year = ''] = YEAR_LAST.exec(text) ?? [];
-  const dayFirst = createDate(year, second, first);
-  const monthFirst = createDate(year, first, second);
+  const [, first = '', second = '', third = ''] = YEAR_LAST.exec(text) ?? [];
+  const dayFirst = createDate(third, second, first);
+  const monthFirst = createDate(third, first, second);
   if (/[a-z]/.test(text)) {
     const date = dayFirst ?? monthFirst;
-    return { dayFirst: date, monthFirst: date };
+    return { dayFirst: date, monthFirst: date, yearFirst: date };
   }
-  return { dayFirst, monthFirst };
+  return { dayFirst, monthFirst, yearFirst: createDate(first, second, third) };
 }
 
 export function hasDate({ dayFirst, monthFirst }: DateCandidates): boolean {

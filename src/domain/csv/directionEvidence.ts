@@ -1,4 +1,5 @@
 import type { EntryType } from '../entry';
+import { isAmountNumeric } from './amountCell';
 import type { RowAmount, SheetRow } from './sheetRow';
 import { normalizeLabel, TYPE_LABELS } from './vocabulary';
 
@@ -22,8 +23,11 @@ export function addDirectionEvidence(
 ): void {
   for (const amount of row.amounts) {
     const key = getGroupKey(row, amount);
-    const isNumber = /^[\d.,]+$/.test(amount.numberText);
-    if (isNumber && !evidence.has(key) && evidence.size < MAX_GROUP_COUNT) {
+    if (
+      isAmountNumeric(amount) &&
+      !evidence.has(key) &&
+      evidence.size < MAX_GROUP_COUNT
+    ) {
       evidence.set(key, {
         statedType: getStatedType(row, amount),
         isNegative: amount.isNegative,

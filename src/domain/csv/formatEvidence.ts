@@ -9,7 +9,11 @@ export interface FormatEvidence {
   dateOrders: Set<DateOrder>;
   decimalSeparators: Set<DecimalSeparator>;
   /** From numbers like `1.500`, which are valid with either meaning. */
-  doubtfulSeparators: Set<DecimalSeparator>;
+  ambiguousSeparators: Set<DecimalSeparator>;
+  /** The years of dates like `27-03-24`, if the year is first and if last. */
+  leadingYears: Set<string>;
+  trailingYears: Set<string>;
+  shortYearDate?: CellExample;
   ambiguousDate?: CellExample;
   ambiguousAmount?: CellExample;
 }
@@ -25,22 +29,45 @@ export function createFormatEvidence(): FormatEvidence {
   return {
     dateOrders: new Set(),
     decimalSeparators: new Set(),
-    doubtfulSeparators: new Set(),
+    ambiguousSeparators: new Set(),
+    leadingYears: new Set(),
+    trailingYears: new Set(),
   };
 }
 
 export function addFormatEvidence(
   evidence: FormatEvidence,
-  { record: { lineNumber }, dateCell, dates, amounts }: SheetRow,
+  row: SheetRow,
   fractionDigitCount: number,
 ): void {
-  if (dates.monthFirst === null) {
+  addDateEvidence(evidence, row);
+  addAmountEvidence(evidence, row, fractionDigitCount);
+}
+
+function addDateEvidence(
+  evidence: FormatEvidence,
+  { record: { lineNumber }, dateCell, dates }: SheetRow,
+): void {
+  const { dayFirst, monthFirst, yearFirst } = dates;
+  if (monthFirst === null) {
     evidence.dateOrders.add('dayFirst');
-  } else if (dates.dayFirst === null) {
+  } else if (dayFirst === null) {
     evidence.dateOrders.add('monthFirst');
-  } else if (dates.dayFirst !== dates.monthFirst) {
+  } else if (dayFirst !== monthFirst) {
     evidence.ambiguousDate ??= { lineNumber, value: dateCell };
   }
+  if (dayFirst && yearFirst && dayFirst !== yearFirst) {
+    evidence.leadingYears.add(yearFirst.slice(0, 4));
+    evidence.trailingYears.add(dayFirst.slice(0, 4));
+    evidence.shortYearDate ??= { lineNumber, value: dateCell };
+  }
+}
+
+function addAmountEvidence(
+  evidence: FormatEvidence,
+  { record: { lineNumber }, amounts }: SheetRow,
+  fractionDigitCount: number,
+): void {
   for (const amount of amounts) {
     const decimalSeparator = inferDecimalSeparator(amount, fractionDigitCount);
     if (decimalSeparator !== null) {
@@ -49,7 +76,7 @@ export function addFormatEvidence(
       const value = amount.numberText;
       evidence.ambiguousAmount ??= { lineNumber, value };
       if (value.endsWith('0')) {
-        evidence.doubtfulSeparators.add(value.includes('.') ? '.' : ',');
+        evidence.ambiguousSeparators.add(value.includes('.') ? '.' : ',');
       }
     }
   }
@@ -59,13 +86,21 @@ export function resolveFormats(
   evidence: FormatEvidence,
   answers: CsvAnswers,
 ): SheetFormats {
-  const dateOrder = answers.dateOrder ?? getSoleValue(evidence.dateOrders);
+  // A sheet has fewer distinct years than days of the month.
+  const canYearBeFirst =
+    evidence.leadingYears.size < evidence.trailingYears.size;
+  const ambiguousDate = canYearBeFirst
+    ? evidence.shortYearDate
+    : evidence.ambiguousDate;
+  const dateOrder =
+    answers.dateOrder ??
+    (canYearBeFirst ? undefined : getSoleValue(evidence.dateOrders));
   const decimalSeparator =
     answers.decimalSeparator ?? getProvenSeparator(evidence);
   const questions: CsvQuestion[] = [];
-  if (evidence.ambiguousDate) {
+  if (ambiguousDate) {
     questions.push({
-      ...evidence.ambiguousDate,
+      ...ambiguousDate,
       code: 'ambiguousDateOrder',
       answer: dateOrder,
     });
@@ -82,10 +117,12 @@ export function resolveFormats(
 
 function getProvenSeparator({
   decimalSeparators,
-  doubtfulSeparators,
+  ambiguousSeparators,
 }: FormatEvidence): DecimalSeparator | undefined {
   const separator = getSoleValue(decimalSeparators);
-  return separator && doubtfulSeparators.has(separator) ? undefined : separator;
+  return separator && ambiguousSeparators.has(separator)
+    ? undefined
+    : separator;
 }
 
 function getSoleValue<Value>(values: Set<Value>): Value | undefined {

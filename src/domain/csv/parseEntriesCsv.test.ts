@@ -37,6 +37,7 @@ describe('layouts', () => {
     ['a sep= line', `sep=,\n${SHEET}`],
     ['a repeated header', `${HEADER}\n${FLOUR_ROW}\n${HEADER}\n${CAKE_ROW}`],
     ['a totals row', `${SHEET}\nTotal,,-1189.50`],
+    ['a section heading', `${HEADER}\n${FLOUR_ROW}\nSales 2027\n${CAKE_ROW}`],
     ['upper-case names', SHEET.replace(HEADER, 'DATE ,TITLE ,AMOUNT ')],
     ['hints in names', SHEET.replace(HEADER, 'Date (y-m-d),Item,Amount (EUR)')],
     ['trailing delimiters', `${HEADER}\n${FLOUR_ROW},\n${CAKE_ROW},`],
@@ -47,6 +48,10 @@ describe('layouts', () => {
     [
       'a type column',
       'Amount,Item,Type,Date\n1234.50,Flour,EXPENSE,2027-03-24\n45,"Cake, large",Sale,2027-03-05',
+    ],
+    [
+      'Cr and Dr suffixes',
+      `${HEADER}\n2027-03-24,Flour,1234.50 Dr\n2027-03-05,"Cake, large",45(CR)`,
     ],
     [
       'in and out columns',
@@ -112,6 +117,7 @@ describe('omitted rows', () => {
     [',Tea,5', 'date.required'],
     ['2027-02-30,Tea,5', 'date.malformed'],
     ['2027-02-30,Total fuel station,5', 'date.malformed'],
+    ['2027-03-24;Tea;5', 'date.malformed'],
     ['46470,Tea,5', 'date.serialNumber'],
     ['2027-03-24,,5', 'title.required'],
     [`2027-03-24,${'x'.repeat(61)},5`, 'title.tooLong'],
@@ -121,6 +127,9 @@ describe('omitted rows', () => {
     ['2027-03-24,Tea,1000000000', 'amount.tooLarge'],
     ['2027-03-24,Tea,1,234.50', 'extraCells'],
     ['2027-03-31,March total,-1189.50', 'datedTotal'],
+    ['2027-03-24,Daily total,-1234.50', 'datedTotal'],
+    ['2027-03-31,Total sales,45', 'datedTotal'],
+    ['2027-03-01,Saldo anterior,200', 'datedTotal'],
     ['2027-03-01,Balance b/f,200', 'datedTotal'],
   ])('refuses %s as %s and keeps the other rows', (row, reason) => {
     expect(parseText(`${SHEET}\n${row}`)).toMatchObject({
@@ -171,6 +180,11 @@ describe('refused files', () => {
       'a second table',
       `Date,Item,Income\n${CAKE_ROW}\nDate,Item,Expenses\n${CAKE_ROW}`,
       { code: 'secondTable', lineNumber: 3 },
+    ],
+    [
+      'unsigned sales and costs sections',
+      `Sales\n${HEADER}\n${CAKE_ROW}\nCosts\n${HEADER}\n${CAKE_ROW}`,
+      { code: 'secondTable', lineNumber: 4 },
     ],
   ])('refuses a text with %s', (_name, text, error) => {
     expect(parseText(text)).toEqual({ error });

@@ -16,7 +16,12 @@ export type DirectionSubject =
 
 export type DirectionAnswer = EntryType | 'skip';
 
-export interface CsvAnswers {
+/** A kind of row that is refused unless the owner chooses to import it. */
+export type RowSubject = 'emptyDate' | 'totalTitle' | 'longTitle';
+
+type RowAnswer = 'import' | 'skip';
+
+export interface CsvAnswers extends Partial<Record<RowSubject, RowAnswer>> {
   dateOrder?: DateOrder;
   decimalSeparator?: DecimalSeparator;
   directions?: Partial<Record<DirectionSubject, DirectionAnswer>>;
@@ -38,6 +43,7 @@ export type CsvQuestion = CellExample &
         subject: DirectionSubject;
         answer?: DirectionAnswer;
       }
+    | { code: 'ambiguousRows'; subject: RowSubject; answer: RowAnswer }
   );
 
 export function isLabelSubject(

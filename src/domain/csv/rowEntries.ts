@@ -4,12 +4,11 @@ import type { EntryFields } from '../entry';
 import { parseNote, parseTitle } from '../entryForm';
 import type { LocalDate } from '../localDate';
 import { parseAmountCell } from './amountCell';
-import type { ColumnMapping } from './columnMapping';
+import type { ColumnMapping, SheetColumn } from './columnMapping';
 import type { DateOrder } from './dateCell';
 import type { SheetDirections } from './directions';
 import { unescapeFormulaText } from './formulaText';
-import type { SheetColumn } from './sheet';
-import { isTotalTitle, type RowAmount, type SheetRow } from './sheetRow';
+import type { RowAmount, SheetRow } from './sheetRow';
 
 export interface CsvEntry extends EntryFields {
   /** Present only in the app's own export. */
@@ -49,7 +48,7 @@ export function parseRowEntries(row: SheetRow, context: RowContext): RowResult {
   if (date === null) {
     return { reason: getDateErrorReason(row.dateCell) };
   }
-  if (isTotalTitle(row.titleCell) && !isUuid(row.idCell)) {
+  if (row.isTotal) {
     return { reason: 'datedTotal' };
   }
   if (row.amounts.length === 0) {

@@ -1,20 +1,17 @@
 import { runTaskSync, type Task } from '../task';
-import { type MappingSuggestion, suggestColumnMapping } from './columnMapping';
+import { matchColumnNames, type SheetColumn } from './columnMapping';
 import { hasDate, parseDateCell } from './dateCell';
 import { createExcerpt } from './excerpt';
+import {
+  type MappingSuggestion,
+  suggestColumnMapping,
+} from './mappingSuggestion';
 import {
   CHUNK_LENGTH,
   type CsvRecord,
   MAX_RECORD_COUNT,
   readRecords,
 } from './records';
-
-export interface SheetColumn {
-  /** Empty if the column has no header cell. */
-  name: string;
-  /** Undefined if the column is empty in the first records. */
-  sampleValue: string | undefined;
-}
 
 export interface Sheet {
   columns: SheetColumn[];
@@ -81,8 +78,7 @@ export function* readSheet(text: string): Task<Sheet | { error: SheetError }> {
 
 /** Counts the roles that `record` names. A record with a date names none. */
 export function countHeaderRoles(record: CsvRecord): number {
-  const { columnMapping } = suggestColumnMapping(record.cells);
-  const roleCount = Object.keys(columnMapping).length;
+  const roleCount = Object.keys(matchColumnNames(record.cells)).length;
   return roleCount > 0 && !hasDataCell(record) ? roleCount : 0;
 }
 
@@ -160,7 +156,7 @@ function createSheet(
   });
   return {
     columns,
-    suggestion: suggestColumnMapping(columns.map(column => column.name)),
+    suggestion: suggestColumnMapping(columns, sampleRecords),
     preamble: allRecords.slice(0, tableIndex),
     records,
   };

@@ -1,6 +1,6 @@
 import { scaleProgress, type Task, visitInSteps } from '../task';
 import { type ColumnMapping, findMissingRole } from './columnMapping';
-import { resolveDirections } from './directions';
+import { resolveDirections, type SheetDirections } from './directions';
 import { createExcerpt } from './excerpt';
 import { resolveFormats } from './formatEvidence';
 import type { CsvAnswers, CsvQuestion } from './questions';
@@ -40,6 +40,8 @@ export interface SheetEntries {
   columnMapping: ColumnMapping;
   /** Every ambiguity of the sheet, with its answer. */
   questions: CsvQuestion[];
+  /** The kinds of row that the owner can choose to import. */
+  rowQuestions: CsvQuestion[];
   /** The distinct currency labels of the amounts in `entries`. */
   currencyLabels: string[];
 }
@@ -57,15 +59,16 @@ export function* readSheetEntries(
     return { error: { code: 'ambiguousColumns' } };
   }
 
-  const surveyTask = surveySheet(sheet, columnMapping, fractionDigitCount);
+  const surveyTask = surveySheet(sheet, columnMapping, options);
   const survey = yield* scaleProgress(surveyTask, 0, 0.5);
-  if (survey.secondHeader) {
-    const { lineNumber } = survey.secondHeader;
+  const directions = resolveDirections(survey.directionEvidence, options);
+  const secondTableStart = findSecondTableStart(survey, directions);
+  if (secondTableStart) {
+    const { lineNumber } = secondTableStart;
     return { error: { code: 'secondTable', lineNumber } };
   }
 
   const formats = resolveFormats(survey.formatEvidence, options);
-  const directions = resolveDirections(survey.directionEvidence, options);
   const questions = [...formats.questions, ...directions.questions];
   const openQuestion = questions.find(({ answer }) => answer === undefined);
   if (openQuestion) {
@@ -85,8 +88,19 @@ export function* readSheetEntries(
   return { ...collection, columnMapping, questions };
 }
 
+function findSecondTableStart(
+  { secondHeader, directionHeading }: SheetSurvey,
+  { questions }: SheetDirections,
+): CsvRecord | undefined {
+  // One direction for all amounts would merge a sales and a costs section.
+  const isUnsigned = questions.some(
+    question => 'subject' in question && question.subject === 'unsigned',
+  );
+  return secondHeader ?? (isUnsigned ? directionHeading : undefined);
+}
+
 function* collectEntries(
-  { rows, headings, totals }: SheetSurvey,
+  { rows, headings, totals, rowQuestions }: SheetSurvey,
   context: RowContext,
 ): Task<Omit<SheetEntries, 'columnMapping' | 'questions'>> {
   const entries: CsvEntry[] = [];
@@ -126,6 +140,7 @@ function* collectEntries(
     skippedRows: skippedRows.sort(
       (left, right) => left.lineNumber - right.lineNumber,
     ),
+    rowQuestions: [...rowQuestions.values()],
     currencyLabels: [...currencyLabels].filter(label => label !== ''),
   };
 }

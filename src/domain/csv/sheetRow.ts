@@ -1,3 +1,4 @@
+import { validate as isUuid } from 'uuid';
 import { normalizeSearchText } from '../searchText';
 import { type AmountCell, isAmountEmpty, splitAmountCell } from './amountCell';
 import {
@@ -8,7 +9,12 @@ import {
 } from './columnMapping';
 import { type DateCandidates, parseDateCell, parseMonthName } from './dateCell';
 import type { CsvRecord } from './records';
-import { normalizeLabel, TOTAL_QUALIFIERS, TOTAL_WORDS } from './vocabulary';
+import {
+  hasTypeWord,
+  normalizeLabel,
+  TOTAL_QUALIFIERS,
+  TOTAL_WORDS,
+} from './vocabulary';
 
 export interface RowAmount extends AmountCell {
   role: AmountRole;
@@ -29,10 +35,14 @@ export interface SheetRow {
   titleCell: string;
   noteCell: string;
   idCell: string;
+  /** True if the title is that of a total and the app did not export the row. */
+  isTotal: boolean;
 }
 
 /** Longer than any date or amount. Bounds the time of their patterns. */
 const MAX_VALUE_LENGTH = 64;
+/** Credit or debit, as in `4.50 Cr` and `4.50(Dr)`. */
+const TYPE_SUFFIX = /(\d) ?\(?(cr|dr)[.)]?$/i;
 const ANY_TOTAL_WORD = new RegExp(`\\b(${TOTAL_WORDS.join('|')})\\b`, 'i');
 
 export function createRowReader(
@@ -52,11 +62,14 @@ export function createRowReader(
     dateCache.set(dateCell, dates);
     const amounts = amountColumns.map(({ role, columnIndex }) => {
       const cell = limitLength(getCell(role));
-      const amount = splitAmountCell(cell);
+      const amount = splitAmountCell(
+        role === 'amount' ? cell.replace(TYPE_SUFFIX, '$1') : cell,
+      );
       amount.currencyLabel ||= limitLength(getCell('currency'));
       return { role, columnIndex, cell, ...amount };
     });
-    const typeCell = limitLength(getCell('type'));
+    const typeCell =
+      TYPE_SUFFIX.exec(getCell('amount'))?.[2] ?? limitLength(getCell('type'));
     return {
       record,
       dateCell,
@@ -67,24 +80,29 @@ export function createRowReader(
       titleCell: getCell('title'),
       noteCell: getCell('note'),
       idCell: getCell('id'),
+      isTotal: isTotalTitle(getCell('title')) && !isUuid(getCell('id')),
     };
   };
 }
 
-export function hasTotalWord(text: string): boolean {
-  return ANY_TOTAL_WORD.test(text);
+/** A row with a mistyped date is an error, whatever words its title has. */
+export function isUndatedTotal({ record, dateCell }: SheetRow): boolean {
+  return ANY_TOTAL_WORD.test(
+    /\d/.test(dateCell) ? dateCell : record.cells.join(),
+  );
 }
 
 /** True for `Total` and `March total`, but not for `Total fuel station`. */
-export function isTotalTitle(title: string): boolean {
+function isTotalTitle(title: string): boolean {
   return (
-    hasTotalWord(title) &&
+    ANY_TOTAL_WORD.test(title) &&
     normalizeLabel(title)
       .split(' ')
       .every(
         word =>
           TOTAL_WORDS.includes(word) ||
           TOTAL_QUALIFIERS.includes(word) ||
+          hasTypeWord(word) ||
           parseMonthName(word) !== null ||
           /^\d+$/.test(word),
       )

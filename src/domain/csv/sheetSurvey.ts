@@ -10,27 +10,32 @@ import {
   createFormatEvidence,
   type FormatEvidence,
 } from './formatEvidence';
+import type { CsvAnswers } from './questions';
 import type { CsvRecord } from './records';
+import { applyRowAnswers, type RowQuestions } from './rowQuestions';
 import { countHeaderRoles, MIN_HEADER_ROLE_COUNT, type Sheet } from './sheet';
-import { createRowReader, hasTotalWord, type SheetRow } from './sheetRow';
-import { COLUMN_LABELS, normalizeLabel } from './vocabulary';
+import { createRowReader, isUndatedTotal, type SheetRow } from './sheetRow';
+import { COLUMN_LABELS, hasTypeWord, normalizeLabel } from './vocabulary';
 
 /** What one pass over all records finds, before any entry is built. */
 export interface SheetSurvey {
-  /** Every record that is neither a heading nor a total. */
+  /** Every record that is neither a heading nor an undated total. */
   rows: SheetRow[];
   headings: CsvRecord[];
   totals: CsvRecord[];
   /** The first header that differs from the sheet's own. */
   secondHeader?: CsvRecord;
+  /** The first heading between rows that names a direction, as `Costs` does. */
+  directionHeading?: CsvRecord;
   formatEvidence: FormatEvidence;
   directionEvidence: DirectionEvidence;
+  rowQuestions: RowQuestions;
 }
 
 export function* surveySheet(
   sheet: Sheet,
   columnMapping: ColumnMapping,
-  fractionDigitCount: number,
+  options: CsvAnswers & { fractionDigitCount: number },
 ): Task<SheetSurvey> {
   const survey: SheetSurvey = {
     rows: [],
@@ -38,30 +43,66 @@ export function* surveySheet(
     totals: [],
     formatEvidence: createFormatEvidence(),
     directionEvidence: new Map(),
+    rowQuestions: new Map(),
   };
   const readRow = createRowReader(columnMapping);
   const headerLabel = normalizeLabel(
     sheet.columns.map(column => column.name).join(),
   );
+  let lastDatedRow: SheetRow | undefined;
 
   yield* visitInSteps(sheet.records, record => {
     const row = readRow(record);
-    if (hasDate(row.dates)) {
-      addFormatEvidence(survey.formatEvidence, row, fractionDigitCount);
-      addDirectionEvidence(survey.directionEvidence, row);
-      survey.rows.push(row);
-    } else if (isHeader(row)) {
-      survey.headings.push(record);
-      if (normalizeLabel(record.cells.join()) !== headerLabel) {
-        survey.secondHeader ??= record;
-      }
-    } else if (isUndatedTotal(row)) {
-      survey.totals.push(record);
-    } else {
-      survey.rows.push(row);
+    switch (classifyRow(row)) {
+      case 'header':
+        survey.headings.push(record);
+        if (normalizeLabel(record.cells.join()) !== headerLabel) {
+          survey.secondHeader ??= record;
+        }
+        break;
+      case 'heading':
+        survey.headings.push(record);
+        if (survey.rows.length > 0 && hasTypeWord(record.cells.join())) {
+          survey.directionHeading ??= record;
+        }
+        break;
+      case 'total':
+        survey.totals.push(record);
+        break;
+      case 'data':
+        addDataRow(
+          survey,
+          applyRowAnswers(row, lastDatedRow, options, survey.rowQuestions),
+          options.fractionDigitCount,
+        );
+    }
+    // An invalid date counts too, so that no later row takes an older date.
+    if (row.dateCell !== '') {
+      lastDatedRow = row;
     }
   });
   return survey;
+}
+
+function classifyRow(row: SheetRow): 'header' | 'heading' | 'total' | 'data' {
+  if (hasDate(row.dates)) {
+    return 'data';
+  }
+  if (isHeader(row)) {
+    return 'header';
+  }
+  if (isUndatedTotal(row)) {
+    return 'total';
+  }
+  return isSectionHeading(row) ? 'heading' : 'data';
+}
+
+/** True for a lone cell like `March 2027`, but not for an unsplit record. */
+function isSectionHeading({ record, amounts }: SheetRow): boolean {
+  const [cell = '', ...otherCells] = record.cells.filter(Boolean);
+  return (
+    otherCells.length === 0 && amounts.length === 0 && !/\d\D+\d/.test(cell)
+  );
 }
 
 /** A summary such as `Income, Expenses` has no date column and is no header. */
@@ -75,7 +116,15 @@ function isHeader({ record, dateCell }: SheetRow): boolean {
   );
 }
 
-/** A row with a mistyped date is an error, whatever words its title has. */
-function isUndatedTotal({ record, dateCell }: SheetRow): boolean {
-  return hasTotalWord(/\d/.test(dateCell) ? dateCell : record.cells.join());
+function addDataRow(
+  survey: SheetSurvey,
+  row: SheetRow,
+  fractionDigitCount: number,
+): void {
+  survey.rows.push(row);
+  // The sign of a total proves nothing about the signs of the other rows.
+  if (hasDate(row.dates) && !row.isTotal) {
+    addFormatEvidence(survey.formatEvidence, row, fractionDigitCount);
+    addDirectionEvidence(survey.directionEvidence, row);
+  }
 }

@@ -85,7 +85,7 @@ export const csv = {
     secondTable: {
       title: 'A second table starts on line {{lineNumber}}',
       message:
-        'Its columns differ from the first. Save each table as its own file, and import them one at a time.',
+        'Save each table as its own file, and import them one at a time.',
     },
     unreadable: {
       title: "Couldn't open this file",
@@ -127,6 +127,7 @@ export const csv = {
       message: 'Your answer applies to every date in the sheet.',
       dayFirst: 'Day first',
       monthFirst: 'Month first',
+      yearFirst: 'Year first',
     },
     decimalSeparator: {
       label: 'Numbers',
@@ -164,6 +165,25 @@ export const csv = {
       title: 'Is this money in or money out?',
       message: 'Your answer applies to every row marked “{{value}}”.',
     },
+    emptyDate: {
+      label: 'Rows without a date',
+      title: 'Do you write each date only once?',
+      message: 'If so, a row without a date can take the date above it.',
+      import: 'Use the date above',
+    },
+    totalTitle: {
+      label: 'Titled like a total',
+      title: 'Is this a sale or cost of its own?',
+      message:
+        'If rows like this add up other rows, leave them out, or the money counts twice.',
+      import: 'Import these',
+    },
+    longTitle: {
+      label: 'Long titles',
+      title: 'Shorten the long titles?',
+      message: "The full text is kept in the entry's note.",
+      import: 'Shorten them',
+    },
     skip: 'Leave these out',
   },
   review: {
@@ -189,11 +209,11 @@ export const csv = {
       subtitle: 'These are separate sales or costs',
     },
     chooseMatches: 'Choose what to do with matches',
-    rowErrorNotice_one:
-      "1 row can't be imported. It's listed below, so that you can fix it in your sheet.",
+    rowErrorNotice_one: "1 row can't be imported as it is. See why below.",
     rowErrorNotice_other:
-      "{{countText}} rows can't be imported. They're listed below, so that you can fix them in your sheet.",
+      "{{countText}} rows can't be imported as they are. See why below.",
     rowErrors: 'Rows to fix',
+    rowQuestions: 'Rows that you decide on',
     skippedRows: 'Other rows left out',
     showAll: 'See all {{countText}}',
     sample: 'How they will look',
@@ -225,7 +245,7 @@ export const csv = {
     unknownType: "It doesn't say whether it's money in or money out.",
     extraCells:
       'It has more cells than the sheet has columns. Look for a stray comma.',
-    datedTotal: "It looks like a total. If it isn't, give it another title.",
+    datedTotal: 'It looks like a total.',
     duplicateId:
       "It repeats another row's Salejot ID. For a new entry, empty that cell.",
     heading: "It's a heading or above the table.",

@@ -14,7 +14,7 @@ import type { Sheet } from '../../domain/csv/sheet';
 import type { ImportDraft } from '../../workflows/csv/importSteps';
 import { StepHeading } from './StepHeading';
 import { type StepProps, StepScreen } from './StepScreen';
-import { useColumnOptions } from './useColumnOptions';
+import { useColumnOptions, useUnusedColumnsText } from './useColumnOptions';
 
 const ROLE_GROUPS = [
   { name: 'entry', roles: ['date', 'title', 'note'] },
@@ -35,12 +35,20 @@ export function ColumnsStep({ csvImport, draft }: ColumnsStepProps): ReactNode {
     options.columnMapping ?? sheet.suggestion.columnMapping,
   );
   const missingRole = findMissingRole(columnMapping);
+  const unusedColumnsText = useUnusedColumnsText(sheet, columnMapping);
+  const hint = missingRole
+    ? t(`csv.columns.missing.${missingRole}`)
+    : unusedColumnsText;
 
   const actions = (
     <>
-      {missingRole && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t(`csv.columns.missing.${missingRole}`)}
+      {hint && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          numberOfLines={3}>
+          {hint}
         </AppText>
       )}
       <Button

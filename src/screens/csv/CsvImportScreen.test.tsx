@@ -98,6 +98,25 @@ test('lists a refused row with its line and reason', async () => {
   expect(screen.getByText("The amount isn't a plain number.")).toBeVisible();
 });
 
+test('imports the rows without a date once the owner chooses to', async () => {
+  const app = await pickFile(`${SHEET}\n,Jam,4`);
+  await pressButton(/^Rows without a date/);
+  await selectOption('Use the date above');
+  await pressButton('Continue');
+  await confirmImport();
+  expect((await listEntries(app))[2]).toMatchObject({
+    title: 'Jam',
+    date: '2027-03-23',
+  });
+});
+
+test('names the unmapped columns in the column editor', async () => {
+  await pickFile('Date,Sales,Card sales,Costs\n2027-03-24,5,6,7');
+  expect(
+    await screen.findByText('Columns not imported: Card sales.'),
+  ).toBeVisible();
+});
+
 test('requires an answer on matches before importing', async () => {
   await pickFile(SHEET, { entries: [{}] });
   expect(

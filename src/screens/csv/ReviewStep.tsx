@@ -8,6 +8,7 @@ import { TotalsCard } from '../../components/TotalsCard';
 import { useLocale } from '../../hooks/locale/useLocale';
 import type { ImportDraft } from '../../workflows/csv/importSteps';
 import type { ImportReview } from '../../workflows/csv/reviewImport';
+import { AnswerRow } from './AnswerRow';
 import { EntrySample } from './EntrySample';
 import { type MatchAnswer, MatchQuestion } from './MatchQuestion';
 import { OmittedRows } from './OmittedRows';
@@ -30,7 +31,7 @@ export function ReviewStep({
   const { formatRange } = useLocale();
   const getCountOptions = useCountOptions();
   const [matchAnswer, setMatchAnswer] = useState<MatchAnswer>();
-  const { dateSpan, matchCount } = review;
+  const { dateSpan, matchCount, rowQuestions } = review;
   const needsMatchAnswer = matchCount > 0 && matchAnswer === undefined;
   const selection = review[matchAnswer ?? 'withoutMatches'];
   const { entryCount } = selection.totals;
@@ -80,6 +81,19 @@ export function ReviewStep({
         <TotalsCard title={t('csv.review.totals')} totals={selection.totals} />
       )}
       <OmittedRows kind="rowErrors" rows={review.rowErrors} />
+      {rowQuestions.length > 0 && (
+        <RowGroup title={t('csv.review.rowQuestions')}>
+          {rowQuestions.map((question, index) => (
+            <AnswerRow
+              key={index}
+              question={question}
+              onPress={() =>
+                csvImport.openStep({ kind: 'question', draft, question })
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
       {entryCount > 0 && <EntrySample entries={selection.entries} />}
       <SheetSettings
         draft={draft}

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { LinkRow } from '../../components/list/LinkRow';
 import { RowGroup } from '../../components/list/RowGroup';
 import { EDITABLE_ROLES } from '../../domain/csv/columnMapping';
-import type { CsvQuestion } from '../../domain/csv/questions';
 import type { ImportDraft, ImportStep } from '../../workflows/csv/importSteps';
 import type { ImportReview } from '../../workflows/csv/reviewImport';
-import { useColumnOptions } from './useColumnOptions';
-import { useQuestionContent } from './useQuestionContent';
+import { AnswerRow } from './AnswerRow';
+import { useColumnOptions, useUnusedColumnsText } from './useColumnOptions';
 
 interface SheetSettingsProps {
   draft: ImportDraft;
@@ -23,20 +22,10 @@ export function SheetSettings({
 }: SheetSettingsProps): ReactNode {
   const { t } = useTranslation();
   const columns = useColumnOptions(draft.sheet);
-  const usedIndexes = Object.values(columnMapping);
-  const unusedNames = columns
-    .filter(({ value }) => !usedIndexes.includes(value))
-    .map(column => column.title)
-    .join(', ');
+  const footnote = useUnusedColumnsText(draft.sheet, columnMapping);
 
   return (
-    <RowGroup
-      title={t('csv.review.reading')}
-      footnote={
-        unusedNames
-          ? t('csv.review.unusedColumns', { names: unusedNames })
-          : undefined
-      }>
+    <RowGroup title={t('csv.review.reading')} footnote={footnote}>
       {EDITABLE_ROLES.map(role => {
         const column = columns.find(
           ({ value }) => value === columnMapping[role],
@@ -61,15 +50,4 @@ export function SheetSettings({
       ))}
     </RowGroup>
   );
-}
-
-interface AnswerRowProps {
-  question: CsvQuestion;
-  onPress(): void;
-}
-
-function AnswerRow({ question, onPress }: AnswerRowProps): ReactNode {
-  const { label, options } = useQuestionContent(question);
-  const answer = options.find(option => option.value === question.answer);
-  return <LinkRow title={label} value={answer?.title} onPress={onPress} />;
 }

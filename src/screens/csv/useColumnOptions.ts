@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { ColumnMapping } from '../../domain/csv/columnMapping';
 import type { Sheet } from '../../domain/csv/sheet';
 
 interface ColumnOption {
@@ -19,4 +20,18 @@ export function useColumnOptions({ columns }: Sheet): ColumnOption[] {
       title: name || t('csv.columns.unnamed', { columnNumber: index + 1 }),
       subtitle: sampleValue,
     }));
+}
+
+/** Returns undefined if `columnMapping` uses every column. */
+export function useUnusedColumnsText(
+  sheet: Sheet,
+  columnMapping: ColumnMapping,
+): string | undefined {
+  const { t } = useTranslation();
+  const usedIndexes = Object.values(columnMapping);
+  const names = useColumnOptions(sheet)
+    .filter(({ value }) => !usedIndexes.includes(value))
+    .map(column => column.title)
+    .join(', ');
+  return names ? t('csv.review.unusedColumns', { names }) : undefined;
 }

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { parseDateCell } from '../../domain/csv/dateCell';
+import { DATE_ORDERS, parseDateCell } from '../../domain/csv/dateCell';
 import {
   type CsvAnswers,
   type CsvQuestion,
   type DirectionSubject,
   isLabelSubject,
   listDirectionAnswers,
+  type RowSubject,
 } from '../../domain/csv/questions';
 import type { DecimalSeparator } from '../../domain/moneyFormat';
 import { useLocale } from '../../hooks/locale/useLocale';
@@ -16,6 +17,7 @@ type QuestionTopic =
   | 'dateOrder'
   | 'decimalSeparator'
   | 'typeLabel'
+  | RowSubject
   | Exclude<DirectionSubject, `label:${string}`>;
 
 interface QuestionOption {
@@ -41,12 +43,15 @@ export function useQuestionContent(question: CsvQuestion): QuestionContent {
 
   function listDateOptions(): QuestionOption[] {
     const dates = parseDateCell(value);
-    return (['dayFirst', 'monthFirst'] as const).map(dateOrder => {
+    return DATE_ORDERS.flatMap(dateOrder => {
       const date = dates[dateOrder];
+      if (date === null) {
+        return [];
+      }
       return {
         value: dateOrder,
         title: t(`csv.questions.dateOrder.${dateOrder}`),
-        subtitle: date ? formatDate(date, 'monthDayYear') : undefined,
+        subtitle: formatDate(date, 'monthDayYear'),
         answers: { dateOrder },
       };
     });
@@ -90,6 +95,21 @@ export function useQuestionContent(question: CsvQuestion): QuestionContent {
     }));
   }
 
+  function listRowOptions(subject: RowSubject): QuestionOption[] {
+    return [
+      {
+        value: 'import',
+        title: t(`csv.questions.${subject}.import`),
+        answers: { [subject]: 'import' },
+      },
+      {
+        value: 'skip',
+        title: t('csv.questions.skip'),
+        answers: { [subject]: 'skip' },
+      },
+    ];
+  }
+
   function getTexts(topic: QuestionTopic): Omit<QuestionContent, 'options'> {
     return {
       label: t(`csv.questions.${topic}.label`, { value }),
@@ -106,6 +126,10 @@ export function useQuestionContent(question: CsvQuestion): QuestionContent {
         ...getTexts('decimalSeparator'),
         options: listSeparatorOptions(),
       };
+    case 'ambiguousRows': {
+      const { subject } = question;
+      return { ...getTexts(subject), options: listRowOptions(subject) };
+    }
     case 'ambiguousDirection': {
       const { subject } = question;
       return {

@@ -70,6 +70,7 @@ export async function findNextStep(
     case 'ambiguousDateOrder':
     case 'ambiguousDecimalSeparator':
     case 'ambiguousDirection':
+    case 'ambiguousRows':
       return { kind: 'question', draft, question: error };
     default:
       return { kind: 'refused', error };

@@ -10,8 +10,8 @@ jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 
 const generateMock = jest.mocked(generatePDF);
 
-function renderPdf() {
-  return pdfRenderer.renderPdf('<p>Receipt</p>', { width: 595, height: 842 });
+function renderPdf(html = '<p>Receipt</p>') {
+  return pdfRenderer.renderPdf(html, { width: 595, height: 842 });
 }
 
 beforeEach(() => {
@@ -60,4 +60,17 @@ test('times out a conversion that never settles, then runs the next', async () =
     { reason: { name: 'TimeoutError' } },
     { value: '/Caches/1.pdf' },
   ]);
+});
+
+test('allows a long document more than the minimum timeout', async () => {
+  generateMock.mockReturnValueOnce(
+    new Promise(resolve =>
+      setTimeout(resolve, 120_000, { filePath: '/Caches/1.pdf' }),
+    ),
+  );
+
+  const rendering = renderPdf(' '.repeat(5_000_000));
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  expect(await rendering).toBe('/Caches/1.pdf');
 });

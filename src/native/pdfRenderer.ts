@@ -7,7 +7,9 @@ import type { PdfRenderer } from '../services/documents';
 import { LIGHT_THEME } from '../styles/themes';
 
 /** The library has no timeout on iOS. */
-const RENDER_TIMEOUT_MS = 60_000;
+const MIN_TIMEOUT_MS = 60_000;
+/** Allows a statement of 1,000 pages about four minutes. */
+const TIMEOUT_MS_PER_CHARACTER = 0.05;
 
 /** A concurrent call fails on Android and loses the first promise on iOS. */
 const renderMutex = new Mutex();
@@ -15,9 +17,13 @@ const renderMutex = new Mutex();
 export const pdfRenderer: PdfRenderer = {
   renderPdf: (html, pageSize) =>
     renderMutex.runExclusive(() =>
-      pTimeout(writePdf(html, pageSize), { milliseconds: RENDER_TIMEOUT_MS }),
+      pTimeout(writePdf(html, pageSize), { milliseconds: getTimeoutMs(html) }),
     ),
 };
+
+function getTimeoutMs(html: string): number {
+  return Math.max(MIN_TIMEOUT_MS, html.length * TIMEOUT_MS_PER_CHARACTER);
+}
 
 async function writePdf(html: string, pageSize: PageSize): Promise<string> {
   const { filePath } = await generatePDF({

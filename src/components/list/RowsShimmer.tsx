@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../styles/metrics';
+import { LoadingView } from '../LoadingView';
 import { Shimmer } from '../Shimmer';
 import { RowGroup } from './RowGroup';
 
 /** The loading state of a card of rows with an avatar, text and an amount. */
 export function RowsShimmer({ rowCount }: { rowCount: number }): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('shared.loading')}>
+    <LoadingView>
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
@@ -22,7 +21,7 @@ export function RowsShimmer({ rowCount }: { rowCount: number }): ReactNode {
           </View>
         ))}
       </RowGroup>
-    </View>
+    </LoadingView>
   );
 }
 

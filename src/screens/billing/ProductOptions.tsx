@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { CheckIndicator } from '../../components/CheckIndicator';
+import { LoadingView } from '../../components/LoadingView';
 import { Shimmer } from '../../components/Shimmer';
 import { Tag } from '../../components/Tag';
 import { calculateSavingPercent } from '../../domain/billing/pricing';
@@ -46,17 +47,12 @@ export function ProductOptions({
 }
 
 export function ProductOptionsShimmer(): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('shared.loading')}
-      style={styles.options}>
+    <LoadingView style={styles.options}>
       <Shimmer height={OPTION_HEIGHT} borderRadius={radius.card} />
       <Shimmer height={OPTION_HEIGHT} borderRadius={radius.card} />
-    </View>
+    </LoadingView>
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { LoadingView } from '../../components/LoadingView';
 import { Shimmer } from '../../components/Shimmer';
 import { StateMessage } from '../../components/StateMessage';
 import { ENTRY_TYPES } from '../../domain/entry';
@@ -75,14 +76,9 @@ function EmptyCard({ isJournalEmpty }: { isJournalEmpty: boolean }): ReactNode {
 }
 
 function DetailsShimmer(): ReactNode {
-  const { t } = useTranslation();
   const chipShape = { height: minHeight.chip, borderRadius: radius.chip };
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('shared.loading')}
-      style={styles.shimmer}>
+    <LoadingView style={styles.shimmer}>
       <Shimmer width={72} height={14} />
       <View style={styles.shimmerChips}>
         <Shimmer width="52%" {...chipShape} />
@@ -90,7 +86,7 @@ function DetailsShimmer(): ReactNode {
       </View>
       <Shimmer width={110} height={22} />
       <Shimmer height={210} borderRadius={radius.card} />
-    </View>
+    </LoadingView>
   );
 }
 

@@ -1,20 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
+import { LoadingView } from '../../components/LoadingView';
 import { Shimmer } from '../../components/Shimmer';
 import { radius, spacing } from '../../styles/metrics';
 
 const CARD_COUNT = 3;
 
 export function InsightsShimmer(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('shared.loading')}
-      style={styles.stack}>
+    <LoadingView style={styles.stack}>
       <Shimmer height={176} borderRadius={radius.card} />
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index} style={styles.stack}>
@@ -24,7 +19,7 @@ export function InsightsShimmer(): ReactNode {
           <Shimmer height={6} />
         </Card>
       ))}
-    </View>
+    </LoadingView>
   );
 }
 

@@ -94,6 +94,16 @@ describe('layouts', () => {
     ).toEqual([FLOUR, CAKE]);
   });
 
+  test.each(['Jakso,2027-03-01\nPäivä,Selite,Määrä', 'Cash book,March'])(
+    'finds a table without known column names below %j',
+    preamble => {
+      const columnMapping = { date: 0, title: 1, amount: 2 };
+      expect(
+        parseText(`${preamble}\n${FLOUR_ROW}`, { columnMapping }),
+      ).toMatchObject({ entries: [FLOUR], rowErrors: [] });
+    },
+  );
+
   test('composes decomposed accents', () => {
     const { entries } = parseText(`${HEADER}\n2027-03-24,Cafe\u0301,-5`);
     expect(entries[0].title).toBe('Caf\u00e9');
@@ -179,6 +189,11 @@ describe('refused files', () => {
     [
       'a second table',
       `Date,Item,Income\n${CAKE_ROW}\nDate,Item,Expenses\n${CAKE_ROW}`,
+      { code: 'secondTable', lineNumber: 3 },
+    ],
+    [
+      'a second table with more columns',
+      `Date,Item,Sales\n${CAKE_ROW}\nDate,Item,Costs,Note\n${CAKE_ROW}`,
       { code: 'secondTable', lineNumber: 3 },
     ],
     [

@@ -4,6 +4,7 @@ import {
   splitAmountCell,
 } from './amountCell';
 import type { CsvRecord } from './records';
+import { limitCellLength } from './sheetRow';
 
 type ColumnIndexes = Record<'moneyIn' | 'moneyOut' | 'balance', number>;
 
@@ -36,7 +37,7 @@ export function isBalanceReversed(
 
 /** Returns minor units, or 0 if `cell` is not an amount. */
 function parseSignedAmount(cell = ''): number {
-  const amount = splitAmountCell(cell);
+  const amount = splitAmountCell(limitCellLength(cell));
   const result = parseAmountCell(amount, {
     decimalSeparator: inferDecimalSeparator(amount, 0) ?? '.',
     fractionDigitCount: 2,

@@ -1,6 +1,5 @@
-import { runTaskSync, type Task } from '../task';
-import { matchColumnNames, type SheetColumn } from './columnMapping';
-import { hasDate, parseDateCell } from './dateCell';
+import type { Task } from '../task';
+import type { SheetColumn } from './columnMapping';
 import { createExcerpt } from './excerpt';
 import {
   type MappingSuggestion,
@@ -12,6 +11,11 @@ import {
   MAX_RECORD_COUNT,
   readRecords,
 } from './records';
+import {
+  detectLayout,
+  SAMPLE_RECORD_COUNT,
+  type TableLayout,
+} from './tableLayout';
 
 export interface Sheet {
   columns: SheetColumn[];
@@ -33,19 +37,7 @@ export interface SheetError {
   lineNumber?: number;
 }
 
-interface TableLayout {
-  delimiter: string;
-  /** The header or, in a table without one, the first data record. */
-  firstRecord: CsvRecord;
-  hasHeader: boolean;
-  roleCount: number;
-}
-
-/** On a tie the earlier wins, because commas also occur inside numbers. */
-const DELIMITERS = ['\t', ';', '|', ','];
-const SAMPLE_RECORD_COUNT = 50;
 const MAX_SAMPLE_VALUE_LENGTH = 30;
-export const MIN_HEADER_ROLE_COUNT = 2;
 
 /** Finds the table in `text` and splits it into records. */
 export function* readSheet(text: string): Task<Sheet | { error: SheetError }> {
@@ -74,68 +66,6 @@ export function* readSheet(text: string): Task<Sheet | { error: SheetError }> {
   }
   const sheet = createSheet(records, layout);
   return sheet.records.length > 0 ? sheet : { error: { code: 'noRows' } };
-}
-
-/** Counts the roles that `record` names. A record with a date names none. */
-export function countHeaderRoles(record: CsvRecord): number {
-  const roleCount = Object.keys(matchColumnNames(record.cells)).length;
-  return roleCount > 0 && !hasDataCell(record) ? roleCount : 0;
-}
-
-function hasDataCell({ cells }: CsvRecord): boolean {
-  return cells.some(
-    cell => /\d[.,]\d/.test(cell) || hasDate(parseDateCell(cell)),
-  );
-}
-
-/** Papa Parse's own detection fails on title rows and on decimal commas. */
-function detectLayout(sampleText: string): TableLayout | undefined {
-  const layouts = DELIMITERS.flatMap(delimiter => {
-    const records = runTaskSync(
-      readRecords(sampleText, { delimiter, isPadded: false }),
-    ).slice(0, SAMPLE_RECORD_COUNT);
-    const layout = findKnownHeader(records) ?? findTableByDate(records);
-    return layout ? [{ ...layout, delimiter }] : [];
-  });
-  return findMostRoles(layouts);
-}
-
-function findKnownHeader(
-  records: readonly CsvRecord[],
-): Omit<TableLayout, 'delimiter'> | undefined {
-  return findMostRoles(
-    records
-      .map(firstRecord => ({
-        firstRecord,
-        hasHeader: true,
-        roleCount: countHeaderRoles(firstRecord),
-      }))
-      .filter(({ roleCount }) => roleCount >= MIN_HEADER_ROLE_COUNT),
-  );
-}
-
-/** Locates a table whose column names are unknown or absent. */
-function findTableByDate(
-  records: readonly CsvRecord[],
-): Omit<TableLayout, 'delimiter'> | undefined {
-  const tableRecords = records.filter(
-    ({ cells }) => cells.filter(Boolean).length > 1,
-  );
-  const dataIndex = tableRecords.findIndex(({ cells }) =>
-    cells.some(cell => hasDate(parseDateCell(cell))),
-  );
-  const previousRecord = tableRecords[dataIndex - 1];
-  const hasHeader =
-    previousRecord !== undefined && !/\d/.test(previousRecord.cells.join());
-  const firstRecord = hasHeader ? previousRecord : tableRecords[dataIndex];
-  return firstRecord && { firstRecord, hasHeader, roleCount: 0 };
-}
-
-function findMostRoles<Layout extends { roleCount: number }>(
-  layouts: readonly Layout[],
-): Layout | undefined {
-  const maxRoleCount = Math.max(...layouts.map(layout => layout.roleCount));
-  return layouts.find(layout => layout.roleCount === maxRoleCount);
 }
 
 function createSheet(

@@ -57,19 +57,20 @@ export function createRowReader(
   return record => {
     const getCell = (role: ColumnRole): string =>
       record.cells[mapping[role] ?? record.cells.length] ?? '';
-    const dateCell = limitLength(getCell('date'));
+    const dateCell = limitCellLength(getCell('date'));
     const dates = dateCache.get(dateCell) ?? parseDateCell(dateCell);
     dateCache.set(dateCell, dates);
     const amounts = amountColumns.map(({ role, columnIndex }) => {
-      const cell = limitLength(getCell(role));
+      const cell = limitCellLength(getCell(role));
       const amount = splitAmountCell(
         role === 'amount' ? cell.replace(TYPE_SUFFIX, '$1') : cell,
       );
-      amount.currencyLabel ||= limitLength(getCell('currency'));
+      amount.currencyLabel ||= limitCellLength(getCell('currency'));
       return { role, columnIndex, cell, ...amount };
     });
     const typeCell =
-      TYPE_SUFFIX.exec(getCell('amount'))?.[2] ?? limitLength(getCell('type'));
+      TYPE_SUFFIX.exec(getCell('amount'))?.[2] ??
+      limitCellLength(getCell('type'));
     return {
       record,
       dateCell,
@@ -110,7 +111,7 @@ function isTotalTitle(title: string): boolean {
 }
 
 /** The ellipsis keeps a shortened cell from parsing as a valid value. */
-function limitLength(cell: string): string {
+export function limitCellLength(cell: string): string {
   return cell.length > MAX_VALUE_LENGTH
     ? `${cell.slice(0, MAX_VALUE_LENGTH)}…`
     : cell;

@@ -13,8 +13,9 @@ import {
 import type { CsvAnswers } from './questions';
 import type { CsvRecord } from './records';
 import { applyRowAnswers, type RowQuestions } from './rowQuestions';
-import { countHeaderRoles, MIN_HEADER_ROLE_COUNT, type Sheet } from './sheet';
+import type { Sheet } from './sheet';
 import { createRowReader, isUndatedTotal, type SheetRow } from './sheetRow';
+import { countHeaderRoles, MIN_HEADER_ROLE_COUNT } from './tableLayout';
 import { COLUMN_LABELS, hasTypeWord, normalizeLabel } from './vocabulary';
 
 /** What one pass over all records finds, before any entry is built. */

@@ -7,9 +7,9 @@ import { TotalsCard } from '../../components/TotalsCard';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Totals } from '../../domain/totals';
 import { useLastImport } from '../../hooks/csv/useLastImport';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { type StepProps, StepScreen } from './StepScreen';
 import { useConfirmedUndo } from './useConfirmedUndo';
-import { useCountOptions } from '../../hooks/locale/useCountOptions';
 
 interface DoneStepProps extends StepProps {
   totals: Totals;

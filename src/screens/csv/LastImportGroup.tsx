@@ -7,10 +7,10 @@ import { RowGroup } from '../../components/list/RowGroup';
 import { LoadError } from '../../components/LoadError';
 import { toLocalDate } from '../../domain/localDate';
 import { useLastImport } from '../../hooks/csv/useLastImport';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useRelativeDateFormat } from '../../hooks/locale/useRelativeDateFormat';
 import { useTheme } from '../../styles/ThemeContext';
 import { useConfirmedUndo } from './useConfirmedUndo';
-import { useCountOptions } from '../../hooks/locale/useCountOptions';
 
 export function LastImportGroup(): ReactNode {
   const { t } = useTranslation();

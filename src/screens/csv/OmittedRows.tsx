@@ -11,8 +11,8 @@ import { BottomSheet } from '../../components/overlay/BottomSheet';
 import { Tag } from '../../components/Tag';
 import type { OmittedRow } from '../../domain/csv/sheetEntries';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../../domain/entry';
-import { spacing } from '../../styles/metrics';
 import { useCountOptions } from '../../hooks/locale/useCountOptions';
+import { spacing } from '../../styles/metrics';
 
 const PREVIEW_ROW_COUNT = 3;
 

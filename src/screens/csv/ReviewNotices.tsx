@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useMoney } from '../../hooks/locale/useMoney';
 import type { ImportReview } from '../../workflows/csv/reviewImport';
-import { useCountOptions } from '../../hooks/locale/useCountOptions';
 
 /** What the owner must see before importing, without having to scroll. */
 export function ReviewNotices({ review }: { review: ImportReview }): ReactNode {

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/list/Row';
 import { RowGroup } from '../../components/list/RowGroup';
 import { TotalsCard } from '../../components/TotalsCard';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useLocale } from '../../hooks/locale/useLocale';
 import type { ImportDraft } from '../../workflows/csv/importSteps';
 import type { ImportReview } from '../../workflows/csv/reviewImport';
@@ -15,7 +16,6 @@ import { OmittedRows } from './OmittedRows';
 import { ReviewNotices } from './ReviewNotices';
 import { SheetSettings } from './SheetSettings';
 import { type StepProps, StepScreen } from './StepScreen';
-import { useCountOptions } from '../../hooks/locale/useCountOptions';
 
 interface ReviewStepProps extends StepProps {
   draft: ImportDraft;

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/overlay/ConfirmationProvider';
 import type { LastImport } from '../../domain/csv/lastImport';
 import { useImportUndo } from '../../hooks/csv/useLastImport';
-import { useSnackbar } from '../../hooks/useSnackbar';
 import { useCountOptions } from '../../hooks/locale/useCountOptions';
+import { useSnackbar } from '../../hooks/useSnackbar';
 
 interface ConfirmedUndo {
   isUndoing: boolean;

@@ -84,6 +84,14 @@ test('home with a loss', async ({ page, openApp, captureScreen }) => {
   await captureScreen('home-loss');
 });
 
+test('home with a future cost', async ({ page, openApp, captureScreen }) => {
+  await openApp({
+    entries: [...LOSS_ENTRIES, { date: '2027-03-31', type: 'out' }],
+  });
+  await page.getByText('So far').waitFor();
+  await captureScreen('home-future-cost');
+});
+
 test('home with extreme values', async ({ page, openApp, captureScreen }) => {
   await openApp({
     entries: EXTREME_ENTRIES,

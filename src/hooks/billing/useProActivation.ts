@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import pTimeout from 'p-timeout';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProductId } from '../../services/billing';
 import {
@@ -33,6 +34,9 @@ export function useProActivation(): ProActivation {
   const scope = useJournalScope();
   const refreshJournal = useJournalRefresh();
   const showSnackbar = useSnackbar();
+  const [outcome, setOutcome] = useState<ActivationOutcome>();
+  // Another screen may have changed the plan meanwhile.
+  useFocusEffect(useCallback(() => setOutcome(undefined), []));
 
   // Continues after the timeout and after the screen has unmounted.
   async function runRequest(
@@ -43,6 +47,7 @@ export function useProActivation(): ProActivation {
       : purchasePro(scope, request));
     if (result === 'activated') {
       await refreshJournal();
+      setOutcome(result);
       if (!navigation.isFocused()) {
         showSnackbar(t('billing.outcomes.activated'));
       }
@@ -50,17 +55,19 @@ export function useProActivation(): ProActivation {
     return result;
   }
 
-  const { data, isPending, variables, mutateAsync } = useMutation({
+  const { isPending, variables, mutateAsync } = useMutation({
     mutationFn: (request: ActivationRequest): Promise<ActivationOutcome> =>
       pTimeout(runRequest(request), {
         milliseconds: ACTIVATION_TIMEOUT_MS,
         fallback: () => 'timedOut' as const,
       }),
+    onMutate: () => setOutcome(undefined),
+    onSuccess: result => setOutcome(result),
   });
   return {
     isPurchasing: isPending && variables !== 'restore',
     isRestoring: isPending && variables === 'restore',
-    outcome: data,
+    outcome,
     requestActivation: mutateAsync,
   };
 }

@@ -22,3 +22,17 @@ test('Restore activates a subscription from another phone', async () => {
 
   expect(await screen.findByText('Active until Mar 24, 2028')).toBeVisible();
 });
+
+test('a purchase on the Paywall clears the message of an earlier Restore', async () => {
+  const app = await renderApp();
+  app.navigate('Subscription');
+  await pressButton('Restore purchase');
+  await screen.findByText(/^No subscription found/);
+
+  await pressButton('Go Pro');
+  await pressButton(/^Subscribe for/);
+  await pressButton('Continue');
+
+  await screen.findByRole('heading', { name: 'Salejot Pro' });
+  expect(screen.queryByText(/^No subscription found/)).toBeNull();
+});

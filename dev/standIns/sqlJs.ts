@@ -1,4 +1,4 @@
-import type { Database } from 'sql.js';
+import type { Database, Statement } from 'sql.js';
 import type { SqlResult, SqlValue } from '../../src/services/database';
 
 const MAX_PARAMETER_COUNT = 32_766;
@@ -18,10 +18,7 @@ export function runStatement(
       throw new Error(`sql holds more than one statement: ${sql}`);
     }
     statement.bind([...parameters]);
-    const rows: SqlResult['rows'] = [];
-    while (statement.step()) {
-      rows.push(statement.getAsObject() as Record<string, SqlValue>);
-    }
+    const rows = readRows(statement);
     return { rows, affectedRowCount: database.getRowsModified() };
   } finally {
     statement.free();
@@ -64,6 +61,21 @@ export function hasConnectionState(database: Database): boolean {
     isInTransaction(database) ||
     runStatement(database, stateQuery).rows.length > 0
   );
+}
+
+/** `getAsObject` would read the column names again for every row. */
+function readRows(statement: Statement): SqlResult['rows'] {
+  const columnNames = statement.getColumnNames();
+  const rows: SqlResult['rows'] = [];
+  while (statement.step()) {
+    const values = statement.get();
+    const row: Record<string, SqlValue> = {};
+    columnNames.forEach((name, index) => {
+      row[name] = values[index] as SqlValue;
+    });
+    rows.push(row);
+  }
+  return rows;
 }
 
 /** sql.js does not expose `sqlite3_get_autocommit`, but a nested BEGIN fails. */

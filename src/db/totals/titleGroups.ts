@@ -24,9 +24,30 @@ type TitleGroupRow = Pick<TitleGroup, 'titleKey' | 'title' | 'entryCount'> & {
 /** Returns the groups of `type` in `range`, largest total first. */
 export async function listTitleGroups(
   database: JournalDatabase,
+  query: TitleGroupQuery,
+): Promise<TitleGroup[]> {
+  const index = await chooseGroupingIndex(database, query.range);
+  return readTitleGroups(database, index, query);
+}
+
+/** Returns the `limit` largest groups of each type in `range`. */
+export async function getTopGroups(
+  database: JournalDatabase,
+  range: DateRange,
+  limit: number,
+): Promise<Record<EntryType, TitleGroup[]>> {
+  const index = await chooseGroupingIndex(database, range);
+  return {
+    in: await readTitleGroups(database, index, { type: 'in', range, limit }),
+    out: await readTitleGroups(database, index, { type: 'out', range, limit }),
+  };
+}
+
+async function readTitleGroups(
+  database: JournalDatabase,
+  index: RawBuilder<unknown>,
   { type, range, limit = NO_LIMIT }: TitleGroupQuery,
 ): Promise<TitleGroup[]> {
-  const index = await chooseGroupingIndex(database, range);
   const { rows } = await sql<TitleGroupRow>`
     select
       title_key as titleKey,

@@ -1,3 +1,4 @@
+import { getFilteredTotals } from '../../db/entries/filteredEntries';
 import type { JournalDatabase } from '../../db/schema';
 import { listDailyTotals } from '../../db/totals/dailyTotals';
 import { getEntryPresence } from '../../db/totals/entryPresence';
@@ -6,7 +7,7 @@ import {
   markTotalsStale,
   storeTotals,
 } from '../../db/totals/storedTotals';
-import { listTitleGroups } from '../../db/totals/titleGroups';
+import { getTopGroups } from '../../db/totals/titleGroups';
 import { runInTransaction } from '../../db/transaction';
 import {
   type Comparison,
@@ -61,7 +62,6 @@ function computeFigures(
   { period, range }: DisplayedPeriod,
   calendar: Calendar,
 ): Promise<Figures> {
-  const groupQuery = { range, limit: TOP_GROUP_COUNT };
   return runInTransaction(database, async transaction => {
     const dailyTotals = await listDailyTotals(transaction, range);
     return {
@@ -73,10 +73,7 @@ function computeFigures(
         period,
         calendar,
       ),
-      topGroups: {
-        in: await listTitleGroups(transaction, { ...groupQuery, type: 'in' }),
-        out: await listTitleGroups(transaction, { ...groupQuery, type: 'out' }),
-      },
+      topGroups: await getTopGroups(transaction, range, TOP_GROUP_COUNT),
       computedAt: services.clock.getNow(),
     };
   });
@@ -92,9 +89,9 @@ async function compareTotals(
   const currentTotals = sumTotals(
     dailyTotals.filter(day => isInRange(day.date, ranges.currentRange)),
   );
-  const previousTotals = sumTotals(
-    await listDailyTotals(database, ranges.previousRange),
-  );
+  const previousTotals = await getFilteredTotals(database, {
+    range: ranges.previousRange,
+  });
   return currentTotals.entryCount > 0 && previousTotals.entryCount > 0
     ? { ...ranges, periodKind: period.kind, currentTotals, previousTotals }
     : null;

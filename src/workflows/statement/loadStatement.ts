@@ -5,7 +5,7 @@ import { requireBusinessProfile } from '../../db/profile/businessProfile';
 import { getLogo } from '../../db/profile/logos';
 import { getReceiptNumbers } from '../../db/receipts/receiptNumbers';
 import type { JournalDatabase } from '../../db/schema';
-import { listTitleGroups } from '../../db/totals/titleGroups';
+import { getTopGroups } from '../../db/totals/titleGroups';
 import { runInTransaction } from '../../db/transaction';
 import { isProActive } from '../../domain/entitlement';
 import { type DateRange, toLocalDate } from '../../domain/localDate';
@@ -29,7 +29,6 @@ export function loadStatement(
   onProgress: ProgressListener,
 ): Promise<{ statement: Statement } | { refusal: ExportRefusal }> {
   const now = services.clock.getNow();
-  const groupQuery = { range, limit: TOP_GROUP_COUNT };
   return runInTransaction(database, async transaction => {
     if (!isProActive(await getEntitlement(transaction), now)) {
       return { refusal: 'proRequired' };
@@ -46,10 +45,7 @@ export function loadStatement(
       profile,
       logo: profile.logoId ? await getLogo(transaction, profile.logoId) : null,
       totals,
-      topGroups: {
-        in: await listTitleGroups(transaction, { ...groupQuery, type: 'in' }),
-        out: await listTitleGroups(transaction, { ...groupQuery, type: 'out' }),
-      },
+      topGroups: await getTopGroups(transaction, range, TOP_GROUP_COUNT),
       entries: await listEntries(transaction, range, readCount =>
         reportProgress(onProgress, readCount / totals.entryCount),
       ),

@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Entry, EntryFields, EntryWithReceipt } from '../../domain/entry';
 import type { JournalDatabase } from '../schema';
 import { runInTransaction } from '../transaction';
-import { toEntryColumns } from './entryRow';
+import { type SearchableReceipt, toEntryColumns } from './entryRow';
 import { ENTRY_COLUMNS, IS_NOT_DELETED } from './expressions';
 import { recordTitleUse } from './recentTitles';
 
@@ -36,10 +36,12 @@ export async function getEntry(
   return { ...entry, receipt: receiptId === null ? null : receipt };
 }
 
+/** `receipt` only goes into the search text. The caller stores it. */
 export function createEntry(
   database: JournalDatabase,
   fields: EntryFields,
   now: Date,
+  receipt: SearchableReceipt | null = null,
 ): Promise<Entry> {
   return runInTransaction(database, async transaction => {
     const id = createUuid();
@@ -47,7 +49,7 @@ export function createEntry(
     await transaction
       .insertInto('entry')
       .values({
-        ...toEntryColumns(fields),
+        ...toEntryColumns(fields, receipt),
         id,
         created_at: timestamp,
         updated_at: timestamp,
@@ -78,16 +80,23 @@ export function updateEntry(
     if (storedEntry === null) {
       throw new Error(`Entry ${entry.id} is missing or deleted`);
     }
-    await transaction
-      .updateTable('entry')
-      .set({
-        ...toEntryColumns(entry, storedEntry.receipt),
-        updated_at: now.toISOString(),
-      })
-      .where('id', '=', entry.id)
-      .execute();
+    await updateEntryRow(transaction, entry, storedEntry.receipt, now);
     if (entry.title !== storedEntry.title || entry.type !== storedEntry.type) {
       await recordTitleUse(transaction, entry, now);
     }
   });
+}
+
+/** Writes the row of `entry` alone. `receipt` must be its current receipt. */
+export async function updateEntryRow(
+  database: JournalDatabase,
+  entry: Entry,
+  receipt: SearchableReceipt | null,
+  now: Date,
+): Promise<void> {
+  await database
+    .updateTable('entry')
+    .set({ ...toEntryColumns(entry, receipt), updated_at: now.toISOString() })
+    .where('id', '=', entry.id)
+    .execute();
 }

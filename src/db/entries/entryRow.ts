@@ -4,7 +4,7 @@ import { formatReceiptNumber } from '../../domain/receiptNumber';
 import { createTitleKey, normalizeSearchText } from '../../domain/searchText';
 import type { EntryTable } from './tables';
 
-interface SearchableReceipt {
+export interface SearchableReceipt {
   customerName: string | null;
   number: number | null;
 }

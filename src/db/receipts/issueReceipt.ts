@@ -1,7 +1,7 @@
 import { isProActive } from '../../domain/entitlement';
 import { toLocalDate } from '../../domain/localDate';
 import { getEntitlement } from '../entitlement/entitlement';
-import { updateEntry } from '../entries/entries';
+import { updateEntryRow } from '../entries/entries';
 import type { JournalDatabase } from '../schema';
 import { runInTransaction } from '../transaction';
 import { copyBusinessDetails } from './issueDetails';
@@ -48,7 +48,7 @@ export function issueReceipt(
       .execute();
     await copyBusinessDetails(transaction, entryId);
     // Adds the number to the entry's search text.
-    await updateEntry(transaction, sale, now);
+    await updateEntryRow(transaction, sale, { ...sale.receipt, number }, now);
     return 'issued';
   });
 }

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import type { EntryFields } from '../../domain/entry';
+import type { Entry, EntryFields } from '../../domain/entry';
 import {
   type LineItem,
   type ReceiptFields,
@@ -24,19 +24,44 @@ export function saveReceipt(
   return runInTransaction(database, async transaction => {
     assertAmountMatchesItems(sale.amountMinor, receipt.items);
     const fields: EntryFields = { ...sale, type: 'in' };
-    const { id } =
-      entryId === undefined
-        ? await createEntry(transaction, fields, now)
-        : await requireSale(transaction, entryId);
-    const storedReceipt = await upsertReceipt(transaction, id, receipt);
-    await replaceLineItems(transaction, storedReceipt.id, receipt.items);
-    if (storedReceipt.status === 'issued') {
-      await copyBusinessDetails(transaction, id);
+    if (entryId === undefined) {
+      return createSale(transaction, fields, receipt, now);
     }
-    // Also runs for a new entry, to add the customer to its search text.
-    await updateEntry(transaction, { ...fields, id }, now);
-    return id;
+    await updateSale(transaction, { ...fields, id: entryId }, receipt, now);
+    return entryId;
   });
+}
+
+async function createSale(
+  database: JournalDatabase,
+  fields: EntryFields,
+  receipt: ReceiptFields,
+  now: Date,
+): Promise<string> {
+  const draft = { ...receipt, number: null };
+  const entry = await createEntry(database, fields, now, draft);
+  const storedReceipt = await upsertReceipt(database, entry.id, receipt);
+  await insertLineItems(database, storedReceipt.id, receipt.items);
+  return entry.id;
+}
+
+async function updateSale(
+  database: JournalDatabase,
+  entry: Entry,
+  receipt: ReceiptFields,
+  now: Date,
+): Promise<void> {
+  await requireSale(database, entry.id);
+  const storedReceipt = await upsertReceipt(database, entry.id, receipt);
+  await database
+    .deleteFrom('line_item')
+    .where('receipt_id', '=', storedReceipt.id)
+    .execute();
+  await insertLineItems(database, storedReceipt.id, receipt.items);
+  if (storedReceipt.status === 'issued') {
+    await copyBusinessDetails(database, entry.id);
+  }
+  await updateEntry(database, entry, now);
 }
 
 function assertAmountMatchesItems(
@@ -71,15 +96,11 @@ function upsertReceipt(
     .executeTakeFirstOrThrow();
 }
 
-async function replaceLineItems(
+async function insertLineItems(
   database: JournalDatabase,
   receiptId: string,
   items: readonly LineItem[],
 ): Promise<void> {
-  await database
-    .deleteFrom('line_item')
-    .where('receipt_id', '=', receiptId)
-    .execute();
   const rows = items.map((item, index) => ({
     id: createUuid(),
     receipt_id: receiptId,

@@ -76,7 +76,7 @@ export class Phone {
       input => window.salejot.services.sharing.sharedFiles[input],
       index,
     );
-    return handle.jsonValue();
+    return (await handle.jsonValue())!;
   }
 
   /** Confirms `date` in the open date picker. */

@@ -33,7 +33,9 @@ export function PlanCard(): ReactNode {
             </AppText>
             {isFree && chevron}
           </View>
-          {plan?.detail && <AppText variant="label">{plan.detail}</AppText>}
+          {plan?.detail !== undefined && (
+            <AppText variant="label">{plan.detail}</AppText>
+          )}
         </View>
         {!isFree && chevron}
       </AppPressable>

@@ -9,15 +9,15 @@ export function getLogo(database: JournalDatabase, id: string): Promise<Logo> {
     .executeTakeFirstOrThrow();
 }
 
-export function getLogoSize(
+export function findLogoSize(
   database: JournalDatabase,
   id: string,
-): Promise<Pick<Logo, 'width' | 'height'>> {
+): Promise<Pick<Logo, 'width' | 'height'> | undefined> {
   return database
     .selectFrom('logo')
     .select(['width', 'height'])
     .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
 }
 
 export async function insertLogo(

@@ -1,4 +1,4 @@
-import { getLogo, getLogoSize } from '../../db/profile/logos';
+import { findLogoSize, getLogo } from '../../db/profile/logos';
 import type { JournalScope } from '../journal';
 
 export interface LogoImage {
@@ -7,11 +7,18 @@ export interface LogoImage {
   height: number;
 }
 
-/** Returns the logo's file, and writes it from the database if it is missing. */
+/**
+ * Returns the logo's file, and writes it from the database if it is missing.
+ * Returns null for a replaced logo, which a screen requests until it refreshes.
+ */
 export async function getLogoImage(
   scope: JournalScope,
   logoId: string,
-): Promise<LogoImage> {
+): Promise<LogoImage | null> {
+  const size = await findLogoSize(scope.database, logoId);
+  if (size === undefined) {
+    return null;
+  }
   const { files } = scope.services;
   const filePath = getLogoPath(scope, logoId);
   if (!(await files.hasFile(filePath))) {
@@ -19,10 +26,7 @@ export async function getLogoImage(
     await files.createDirectory(getLogoDirectory(scope));
     await files.writeFile(filePath, pngBase64, 'base64');
   }
-  return {
-    ...(await getLogoSize(scope.database, logoId)),
-    uri: await files.getFileUri(filePath),
-  };
+  return { ...size, uri: await files.getFileUri(filePath) };
 }
 
 /** Never rejects: the rows are gone, so a leftover file is only reported. */

@@ -1,7 +1,8 @@
 import type { BackupStatus } from '../../domain/backup/backup';
-import { getReminderRange } from '../../domain/backup/reminderRange';
+import { getReminderCutoff } from '../../domain/backup/reminderCutoff';
 import type { LocalDate } from '../../domain/localDate';
-import { selectFilteredEntries } from '../entries/filteredEntries';
+import { IS_NOT_DELETED } from '../entries/expressions';
+import { getJournalDateSpan } from '../entries/journalDateSpan';
 import type { JournalDatabase } from '../schema';
 
 export async function getBackupStatus(
@@ -46,22 +47,46 @@ export async function dismissBackupReminder(
     .execute();
 }
 
-/** Searches a date index, and stops at the first entry without a backup. */
 export async function isBackupReminderDue(
   database: JournalDatabase,
   today: LocalDate,
 ): Promise<boolean> {
   const status = await getBackupStatus(database);
-  const range = getReminderRange(status, today);
-  if (range === null) {
+  const cutoff = getReminderCutoff(status, today);
+  if (cutoff === null) {
     return false;
   }
-  const row = await selectFilteredEntries(database, { range })
-    .select('entry.date')
-    .where('entry.created_at', '>', status.lastBackupAt?.toISOString() ?? '')
+  if (status.lastBackupAt === null) {
+    const dateSpan = await getJournalDateSpan(database);
+    return dateSpan !== null && dateSpan.start <= cutoff;
+  }
+  return hasEntryCreatedAfter(database, status.lastBackupAt, cutoff);
+}
+
+/**
+ * Looks for an entry created after `instant` and dated up to `lastDate`.
+ * `created_at` has no index, so the scan starts at the newest row and stops at
+ * the first that matches or precedes `instant`.
+ */
+async function hasEntryCreatedAfter(
+  database: JournalDatabase,
+  instant: Date,
+  lastDate: LocalDate,
+): Promise<boolean> {
+  const timestamp = instant.toISOString();
+  const row = await database
+    .selectFrom('entry')
+    .select('created_at')
+    .where(expression =>
+      expression.or([
+        expression('created_at', '<=', timestamp),
+        expression.and([IS_NOT_DELETED, expression('date', '<=', lastDate)]),
+      ]),
+    )
+    .orderBy('sequence_number', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return row !== undefined;
+  return row !== undefined && row.created_at > timestamp;
 }
 
 function parseInstant(timestamp: string | null): Date | null {

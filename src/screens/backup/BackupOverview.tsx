@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Row } from '../../components/list/Row';
 import { RowsShimmer } from '../../components/list/RowsShimmer';
+import { SectionLabel } from '../../components/list/SectionLabel';
 import { LoadError } from '../../components/LoadError';
 import {
   useBackupStatus,
   useJournalSummary,
 } from '../../hooks/backup/useBackup';
 import { useJournalRefresh } from '../../hooks/journal/useJournalRefresh';
+import { spacing } from '../../styles/metrics';
 import { BackupStatusCard } from './BackupStatusCard';
 import { SummaryGroup } from './SummaryGroup';
 
@@ -29,20 +33,31 @@ export function BackupOverview(): ReactNode {
   return (
     <>
       <BackupStatusCard status={status.data} />
-      {summary.data ? (
-        <SummaryGroup
-          title={t('backup.contents.title')}
-          footnote={t('backup.contents.footnote')}
-          summary={summary.data}>
-          <Row
-            icon="store"
-            title={summary.data.businessName}
-            subtitle={t('backup.contents.details')}
-          />
-        </SummaryGroup>
-      ) : (
-        <RowsShimmer rowCount={3} />
-      )}
+      <View style={styles.contents}>
+        <SectionLabel>{t('backup.contents.title')}</SectionLabel>
+        {summary.data ? (
+          <SummaryGroup summary={summary.data}>
+            <Row
+              icon="store"
+              title={summary.data.businessName}
+              subtitle={t('backup.contents.details')}
+            />
+          </SummaryGroup>
+        ) : (
+          <RowsShimmer rowCount={3} />
+        )}
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={styles.footnote}>
+          {t('backup.contents.footnote')}
+        </AppText>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  contents: { gap: spacing.sm, marginBottom: spacing.sm },
+  footnote: { paddingHorizontal: spacing.xs },
+});

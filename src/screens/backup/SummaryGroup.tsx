@@ -8,20 +8,19 @@ import { useLocale } from '../../hooks/locale/useLocale';
 interface SummaryGroupProps {
   summary: JournalSummary;
   title?: string;
-  footnote?: string;
   /** The first row, which stands for the business. */
   children: ReactNode;
 }
 
 export function SummaryGroup({
   summary: { entryCount, receiptCount, dateSpan },
+  title,
   children,
-  ...groupProps
 }: SummaryGroupProps): ReactNode {
   const { t } = useTranslation();
   const { formatCount, formatRange } = useLocale();
   return (
-    <RowGroup {...groupProps}>
+    <RowGroup title={title}>
       {children}
       <Row
         icon="list-ul"

@@ -14,8 +14,6 @@ export const backup = {
   },
   contents: {
     title: 'One file holds everything',
-    entries: 'Entries',
-    receipts: 'Receipts',
     details: 'Business details, logo and reminders',
     footnote:
       'Keep it off this phone, such as in a cloud drive or an e-mail to yourself. Anyone who has the file can read it.',

@@ -6,7 +6,7 @@ import { GradientFill } from '../../components/GradientFill';
 import { IconBadge } from '../../components/IconBadge';
 import { Shimmer } from '../../components/Shimmer';
 import type { BackupStatus } from '../../domain/backup/backup';
-import { radius, spacing } from '../../styles/metrics';
+import { BAR_MAX_FONT_SCALE, radius, spacing } from '../../styles/metrics';
 import { useBackupAgeFormat } from './useBackupAgeFormat';
 import { useInstantFormat } from './useInstantFormat';
 
@@ -31,7 +31,9 @@ export function BackupStatusCard({ status }: BackupStatusCardProps): ReactNode {
       <GradientFill variant={lastBackupAt ? 'header' : 'loss'} />
       <View style={styles.text}>
         <AppText variant="label">{t('backup.status.label')}</AppText>
-        <AppText variant="title">{formatBackupAge(lastBackupAt)}</AppText>
+        <AppText variant="title" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+          {formatBackupAge(lastBackupAt)}
+        </AppText>
         <AppText variant="caption">
           {lastBackupAt
             ? formatInstant(lastBackupAt)

@@ -15,7 +15,10 @@ const NOW = new Date(TEST_NOW);
 const JOURNAL = { logo: buildLogo('bakery'), entries: [{ amountMinor: 100 }] };
 const BACKUP = {
   profile: { name: 'Corner Café', currency: 'EUR' },
-  receipts: [{ amountMinor: 2000 }, { amountMinor: 500 }],
+  receipts: [
+    { amountMinor: 2000, date: '2027-03-20' },
+    { amountMinor: 500, date: '2027-03-21' },
+  ],
 };
 
 async function pickFile({ services }, content) {

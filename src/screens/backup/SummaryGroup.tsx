@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/list/Row';
 import { RowGroup } from '../../components/list/RowGroup';
 import type { JournalSummary } from '../../domain/backup/backup';
+import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useLocale } from '../../hooks/locale/useLocale';
 
 interface SummaryGroupProps {
@@ -18,20 +19,19 @@ export function SummaryGroup({
   children,
 }: SummaryGroupProps): ReactNode {
   const { t } = useTranslation();
-  const { formatCount, formatRange } = useLocale();
+  const { formatRange } = useLocale();
+  const getCountOptions = useCountOptions();
   return (
     <RowGroup title={title}>
       {children}
       <Row
         icon="list-ul"
-        title={t('backup.contents.entries')}
+        title={t('backup.entryCount', getCountOptions(entryCount))}
         subtitle={dateSpan ? formatRange(dateSpan) : undefined}
-        value={formatCount(entryCount)}
       />
       <Row
         icon="receipt"
-        title={t('backup.contents.receipts')}
-        value={formatCount(receiptCount)}
+        title={t('backup.receiptCount', getCountOptions(receiptCount))}
       />
     </RowGroup>
   );

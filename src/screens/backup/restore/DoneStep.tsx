@@ -25,7 +25,7 @@ export function DoneStep({
   const { isUndoing, isUndone, undoRestore } = useConfirmedRestoreUndo();
   const title = t('backup.done.title');
 
-  // An effect, because the screen cannot close until `isUndoing` has rendered false.
+  // The screen can close only after a render in which `isUndoing` is false.
   useEffect(() => {
     if (isUndone) {
       navigation.goBack();

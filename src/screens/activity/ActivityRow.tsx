@@ -7,6 +7,7 @@ import {
   GestureDetector,
   useLongPressGesture,
 } from 'react-native-gesture-handler';
+import { shallowEqual } from 'react-redux';
 import type { ActivityEntry } from '../../domain/activity/activityEntry';
 import { formatReceiptNumber } from '../../domain/receiptNumber';
 import { cleanSingleLineText } from '../../domain/userText';
@@ -22,8 +23,19 @@ interface ActivityRowProps {
   onToggle(entryId: string): void;
 }
 
-/** Memoised, so that selecting one row does not render the others. */
-export const ActivityRow = memo(ActivityRowContent);
+/**
+ * Compares entries by value. Each write and each keystroke of a search reads
+ * the list again, which makes new objects of rows that have not changed.
+ */
+export const ActivityRow = memo(ActivityRowContent, (previous, next) =>
+  shallowEqual(flattenProps(previous), flattenProps(next)),
+);
+
+/** Leaves out `dayNetMinor`, which only the section header shows. */
+function flattenProps({ entry, ...otherProps }: ActivityRowProps): object {
+  const { receipt, ...fields } = entry;
+  return { ...otherProps, ...fields, ...receipt, dayNetMinor: null };
+}
 
 function ActivityRowContent({
   entry,

@@ -9,6 +9,9 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import type { StackScreenProps } from '../../navigation/routes';
 import { EntryForm } from './EntryForm';
 
+/** One element for all renders, so that `EntryFormLayout` stays memoised. */
+const ACTIONS = <SaveButton />;
+
 export function AddEntryScreen({
   route,
 }: StackScreenProps<'AddEntry'>): ReactNode {
@@ -31,7 +34,7 @@ export function AddEntryScreen({
       heading={t('entry.addTitle')}
       initialFields={{ ...route.params, date: openingDate }}
       onSave={saveEntry}>
-      <SaveButton />
+      {ACTIONS}
     </EntryForm>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '../../components/form/FormTextField';
@@ -22,8 +22,11 @@ interface EntryFormLayoutProps {
   actions: ReactNode;
 }
 
+/** Memoised, because the form renders again on mounting and during a save. */
+export const EntryFormLayout = memo(EntryFormContent);
+
 /** The fields, with the keypad below the actions unless text is being typed. */
-export function EntryFormLayout({
+function EntryFormContent({
   heading,
   storedEntry,
   actions,

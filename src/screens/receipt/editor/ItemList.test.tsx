@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildItem,
   createDraftReceipt,
@@ -53,6 +53,18 @@ test('removing an item keeps the items after it', async () => {
 
   expect(screen.queryByText('Rye')).toBeNull();
   expect(screen.getByText('Bun')).toBeVisible();
+});
+
+test('an item stays expanded during input after another is removed', async () => {
+  await renderNewReceipt();
+  await addItem('Rye', '1', '');
+  await pressButton('Add item');
+  fireEvent(screen.getByLabelText('Item 1 unit price'), 'focus');
+  await pressButton('Remove item 2');
+
+  fillField('Item 1 unit price', '1');
+
+  expect(screen.getByLabelText('Item 1 unit price')).toHaveDisplayValue('1');
 });
 
 test('an edit survives collapsing and expanding its item', async () => {

@@ -42,6 +42,12 @@ export function ItemList(): ReactNode {
     setActiveIndex(blankIndex === -1 ? items.length : blankIndex);
   }
 
+  function changeItem(index: number, values: ItemFormValues): void {
+    // A field keeps its focus through `removeItem`, with no new focus event.
+    setActiveIndex(index);
+    form.change(`items[${index}]`, values);
+  }
+
   function removeItem(index: number): void {
     fields.remove(index);
     setActiveIndex(null);
@@ -67,7 +73,7 @@ export function ItemList(): ReactNode {
         totalMinor={totalMinor}
         errors={meta.submitFailed && !isBlankItem(values) ? errors : undefined}
         suggestions={isActive ? searchItems(values.description) : []}
-        onChange={newValues => form.change(`items[${index}]`, newValues)}
+        onChange={newValues => changeItem(index, newValues)}
         onFocus={() => setActiveIndex(index)}
         onRemove={() => removeItem(index)}
       />

@@ -4,6 +4,7 @@ import type {
   Notifications,
   NotificationTarget,
 } from '../../src/services/notifications';
+import { createFakeClock } from './device';
 import type { SwitchStore } from './switches';
 
 export interface FakeNotifications extends Notifications {
@@ -19,6 +20,7 @@ export interface FakeNotifications extends Notifications {
 export function createFakeNotifications(
   switches: SwitchStore,
 ): FakeNotifications {
+  const clock = createFakeClock(switches);
   const pressEmitter = createEmitter<NotificationTarget>();
   const pendingEmitter = createEmitter();
   let heldTarget: NotificationTarget | null = null;
@@ -26,6 +28,14 @@ export function createFakeNotifications(
   function setPending(pendingNotifications: LocalNotification[]): void {
     notifications.pendingNotifications = pendingNotifications;
     pendingEmitter.emit();
+  }
+
+  function canSchedule({ id, fireAt }: LocalNotification): boolean {
+    const isOverdue = fireAt <= clock.getNow();
+    return (
+      !isOverdue ||
+      notifications.pendingNotifications.some(pending => pending.id === id)
+    );
   }
 
   const notifications: FakeNotifications = {
@@ -49,7 +59,7 @@ export function createFakeNotifications(
     },
     async replacePendingNotifications(pendingNotifications) {
       await switches.simulateOperation('notificationScheduling');
-      setPending([...pendingNotifications]);
+      setPending(pendingNotifications.filter(canSchedule));
     },
     async clearNotifications() {
       setPending([]);

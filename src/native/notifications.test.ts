@@ -85,12 +85,21 @@ describe('scheduling', () => {
     expect(notifeeMock.cancelTriggerNotification.mock.calls).toEqual([['a']]);
   });
 
-  test('postpones a time that has just passed by a minute', async () => {
+  test('postpones an overdue notification that is still pending', async () => {
+    const { replacePendingNotifications } = createService();
+    await replacePendingNotifications([buildNotification('a')]);
+
+    await replacePendingNotifications([buildNotification('a', -1)]);
+
+    expect(pendingTriggers.get('a')?.trigger.timestamp).toBe(NOW_MS + 60_000);
+  });
+
+  test('skips an overdue notification that is not pending', async () => {
     await createService().replacePendingNotifications([
       buildNotification('a', -1),
     ]);
 
-    expect(pendingTriggers.get('a')?.trigger.timestamp).toBe(NOW_MS + 60_000);
+    expect(pendingTriggers.size).toBe(0);
   });
 
   test('clearNotifications also cancels an update in progress', async () => {

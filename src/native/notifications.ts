@@ -64,13 +64,17 @@ async function replaceTriggers(
 ): Promise<void> {
   // Cancelling an id races with creating it, so current ids are overwritten.
   const currentIds = new Set(notifications.map(({ id }) => id));
-  for (const id of await notifee.getTriggerNotificationIds()) {
+  const pendingIds = await notifee.getTriggerNotificationIds();
+  for (const id of pendingIds) {
     if (!currentIds.has(id)) {
       await notifee.cancelTriggerNotification(id);
     }
   }
   for (const notification of notifications) {
-    await createTrigger(notification, clock.getNow());
+    const now = clock.getNow();
+    if (notification.fireAt > now || pendingIds.includes(notification.id)) {
+      await createTrigger(notification, now);
+    }
   }
 }
 

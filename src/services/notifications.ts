@@ -20,7 +20,10 @@ export interface Notifications {
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   openSystemSettings(): Promise<void>;
-  /** Makes `notifications` the only pending ones. Calls apply in order. */
+  /**
+   * Makes `notifications` the only pending ones. One whose `fireAt` has passed
+   * is skipped unless it is still pending. Calls apply in order.
+   */
   replacePendingNotifications(
     notifications: readonly LocalNotification[],
   ): Promise<void>;

@@ -1,4 +1,4 @@
-import { setHours } from 'date-fns';
+import { addHours, setHours } from 'date-fns';
 import {
   addDaysToDate,
   type DateRange,
@@ -19,6 +19,8 @@ export const MAX_NUDGES_PER_WEEK = 3;
 const DAYS_PER_WEEK = 7;
 /** With four reminders a week, at most 20 are pending. */
 const SCHEDULED_WEEK_COUNT = 5;
+/** Android delivers an inexact alarm up to this long after its time. */
+const MAX_DELIVERY_DELAY_HOURS = 1;
 
 export interface Nudge {
   date: LocalDate;
@@ -56,7 +58,7 @@ export function getScheduleRange(now: Date, weekStartsOn: Weekday): DateRange {
   };
 }
 
-/** Returns the reminders that fire after `now` if nothing more is logged. */
+/** Returns the reminders that can fire after `now` if nothing more is logged. */
 export function computeReminderSchedule(
   input: ScheduleInput,
 ): ReminderSchedule {
@@ -101,7 +103,7 @@ function listNudges(
     .slice(0, Math.max(0, MAX_NUDGES_PER_WEEK - firedInWeek.length));
 }
 
-/** Returns the summary that fires in `week`, unless its time has passed. */
+/** Returns the summary that fires in `week`, until its delivery window ends. */
 function listSummaries(
   week: DateRange,
   { settings, now, weekStartsOn, dailyTotals }: ScheduleInput,
@@ -113,5 +115,5 @@ function listSummaries(
   return listWeekDates(week)
     .filter(date => getWeekday(date) === (settings.weeklyDay ?? weekStartsOn))
     .map(date => ({ range, totals, fireAt: toLocalTime(date, settings.hour) }))
-    .filter(({ fireAt }) => fireAt > now);
+    .filter(({ fireAt }) => addHours(fireAt, MAX_DELIVERY_DELAY_HOURS) > now);
 }

@@ -53,6 +53,32 @@ test('a fired nudge is not repeated in a time zone to the west', async () => {
   expect(listNudgeDaysThisWeek(pending)).toEqual([23, 24]);
 });
 
+describe('a summary that was due at 09:00', () => {
+  const SUMMARY_ID = 'summary-2027-03-15';
+
+  async function syncAndListIds(scope, now) {
+    return (await syncAtTime(scope, now)).map(({ id }) => id);
+  }
+
+  test('stays pending while the system may still deliver it', async () => {
+    const scope = await createReminderScope();
+    await syncAtTime(scope, MONDAY);
+
+    const pendingIds = await syncAndListIds(scope, '2027-03-22T09:59');
+
+    expect(pendingIds).toContain(SUMMARY_ID);
+  });
+
+  test('is cancelled after an hour', async () => {
+    const scope = await createReminderScope();
+    await syncAtTime(scope, MONDAY);
+
+    const pendingIds = await syncAndListIds(scope, '2027-03-22T10:00');
+
+    expect(pendingIds).not.toContain(SUMMARY_ID);
+  });
+});
+
 test('an aggregate failure is reported and cancels outdated summaries', async () => {
   const scope = await createReminderScope();
   await syncAtTime(scope, MONDAY);

@@ -10,6 +10,7 @@ import {
 } from '../../../dev/testing/reminderSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { fillField, pressButton } from '../../../dev/testing/userActions';
+import { enableAppLock } from '../../workflows/lock/appLock';
 
 const OFFER_TITLE = 'First entry logged';
 
@@ -52,6 +53,20 @@ test('waits for the tabs if a receipt logs the first entry', async () => {
 
   app.pressBackButton();
   app.pressBackButton();
+
+  expect(await screen.findByText(OFFER_TITLE)).toBeOnTheScreen();
+});
+
+test('a back press on the lock screen does not decline it', async () => {
+  const app = await renderAppBeforeOffer({
+    entries: [{}],
+    switches: { unlock: 'hang' },
+    beforeLaunch: ({ services, user }) => enableAppLock(services, user.id),
+  });
+  await screen.findByText('Top sources', { includeHiddenElements: true });
+
+  app.pressBackButton();
+  app.setSwitches({ unlock: 'succeed' });
 
   expect(await screen.findByText(OFFER_TITLE)).toBeOnTheScreen();
 });

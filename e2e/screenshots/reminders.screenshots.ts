@@ -22,3 +22,27 @@ test('reminders', async ({ page, openApp, captureScreen }) => {
   await page.getByRole('button', { name: 'Open phone settings' }).waitFor();
   await captureScreen('reminders-denied');
 });
+
+test('reminders loading', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await page.evaluate(() => {
+    window.salejot.services.notifications.getPermissionStatus = () =>
+      new Promise(() => {});
+  });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByText('receipts left this month').waitFor();
+
+  await captureScreen('reminders-loading');
+});
+
+test('reminders read failure', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await page.evaluate(() => {
+    window.salejot.services.notifications.getPermissionStatus = () =>
+      Promise.reject(new Error('Permission read failed'));
+  });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByText("Couldn't load your reminders.").waitFor();
+
+  await captureScreen('reminders-load-failed');
+});

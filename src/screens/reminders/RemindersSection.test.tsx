@@ -90,3 +90,53 @@ test('a failed save is shown and leaves the switch unchanged', async () => {
   await screen.findByText(/Couldn't save/);
   await expectSwitch(SUMMARY_SWITCH, true);
 });
+
+test('a shimmer replaces the switches while the permission loads', async () => {
+  const app = await renderApp();
+  jest
+    .spyOn(app.services.notifications, 'getPermissionStatus')
+    .mockReturnValue(new Promise(() => {}));
+
+  app.navigate('Tabs', { screen: 'Settings' });
+
+  await screen.findByText('3 of 3 receipts left this month');
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+describe('Retry', () => {
+  async function openSettingsWithError(app) {
+    app.navigate('Tabs', { screen: 'Settings' });
+    await screen.findByText("Couldn't load your reminders.");
+  }
+
+  test('shows the switches after a failed settings read', async () => {
+    const app = await renderAppWithReminders({
+      beforeLaunch: ({ services }) =>
+        services.database.failStatements(/reminder_settings/),
+    });
+    await openSettingsWithError(app);
+    app.services.database.clearFailures();
+
+    await pressButton('Retry');
+
+    await expectSwitch(SUMMARY_SWITCH, true);
+  });
+
+  test('schedules the reminders that a failed read cancelled', async () => {
+    let permissionSpy;
+    const app = await renderAppWithReminders({
+      beforeLaunch({ services }) {
+        permissionSpy = jest
+          .spyOn(services.notifications, 'getPermissionStatus')
+          .mockRejectedValue(new Error('Permission read failed'));
+      },
+    });
+    await openSettingsWithError(app);
+    permissionSpy.mockRestore();
+
+    await pressButton('Retry');
+
+    await expectPendingNotification(app, { id: 'nudge-2027-03-24' });
+  });
+});

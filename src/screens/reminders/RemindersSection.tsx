@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { RowsShimmer } from '../../components/list/RowsShimmer';
 import { SectionLabel } from '../../components/list/SectionLabel';
+import { useJournalRefresh } from '../../hooks/journal/useJournalRefresh';
 import {
   useNotificationPermission,
   useReminderSettings,
@@ -15,6 +16,8 @@ export function RemindersSection(): ReactNode {
   const { t } = useTranslation();
   const settings = useReminderSettings();
   const permission = useNotificationPermission();
+  // Unlike a refetch, it also repeats the reminder sync, which failed as well.
+  const refreshJournal = useJournalRefresh();
 
   function renderContent(): ReactNode {
     if (settings.isError || permission.isError) {
@@ -25,7 +28,7 @@ export function RemindersSection(): ReactNode {
           action={{
             label: t('shared.retry'),
             onPress: () =>
-              Promise.all([settings.refetch(), permission.refetch()]),
+              Promise.all([refreshJournal(), permission.refetch()]),
           }}
         />
       );

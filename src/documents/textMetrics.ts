@@ -13,7 +13,7 @@ export const FONTS = {
   small: { size: 9, lineHeight: 13 },
 } satisfies Record<string, Font>;
 
-/** Generous widths in em, so that they hold in each phone's system font. */
+/** Upper bounds in em, so that they hold in each phone's system font. */
 const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
   [/[ .,:;!'fijlrtI]/, 0.36],
   [/[@%MWmwÆŒæœЖМФШЩЫЮжфшщю]/, 1.05],

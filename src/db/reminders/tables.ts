@@ -10,7 +10,7 @@ interface ReminderSettingsTable {
   hour: number;
 }
 
-/** The nudges handed to the system. One whose `fire_at` is past has fired. */
+/** The nudges scheduled with the OS. One whose `fire_at` is past has fired. */
 interface ScheduledNudgeTable {
   date: LocalDate;
   fire_at: string;

@@ -10,7 +10,7 @@ import {
 import { useSnackbar } from '../useSnackbar';
 
 interface AppLockSetting {
-  /** Undefined until the keystore has answered. */
+  /** Undefined until the first keystore read settles. */
   isEnabled: boolean | undefined;
   /** Reads the keystore again, and resolves to the new `isEnabled`. */
   reloadSetting(): Promise<boolean>;

@@ -9,7 +9,7 @@ type SwitchFailure = 'unverified' | 'saveFailed';
 interface AppLockSwitch {
   isOn: boolean;
   /** Why the switch cannot change, or did not change at the last attempt. */
-  problem: SwitchFailure | 'unavailable' | null;
+  errorReason: SwitchFailure | 'unavailable' | null;
   changeSwitch(isOn: boolean): Promise<void>;
 }
 
@@ -37,7 +37,7 @@ export function useAppLockSwitch(): AppLockSwitch {
 
   return {
     isOn: isEnabled,
-    problem: isAvailable ? failure : 'unavailable',
+    errorReason: isAvailable ? failure : 'unavailable',
     changeSwitch,
   };
 }

@@ -26,7 +26,7 @@ function LockLayers({ children }: PropsWithChildren): ReactNode {
       <View
         aria-hidden={isHidden}
         collapsable={false}
-        style={[styles.content, isHidden && styles.untouchable]}>
+        style={[styles.content, isHidden && styles.inert]}>
         {children}
       </View>
       {status === 'covered' && (
@@ -50,5 +50,5 @@ function LockLayers({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  untouchable: { pointerEvents: 'none' },
+  inert: { pointerEvents: 'none' },
 });

@@ -17,7 +17,7 @@ const DETAILS = [
 
 export function SecurityScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isOn, problem, changeSwitch } = useAppLockSwitch();
+  const { isOn, errorReason, changeSwitch } = useAppLockSwitch();
   return (
     <ScrollScreen header={<BackHeader title={t('lock.title')} />}>
       <StateMessage
@@ -33,8 +33,8 @@ export function SecurityScreen(): ReactNode {
             onChange={changeSwitch}
           />
         </RowGroup>
-        {problem && (
-          <Banner tone="warning" message={t(`lock.setting.${problem}`)} />
+        {errorReason && (
+          <Banner tone="warning" message={t(`lock.setting.${errorReason}`)} />
         )}
       </StateMessage>
       <RowGroup title={t('lock.details.title')}>

@@ -8,13 +8,13 @@ interface FormField<Value> {
 }
 
 /** Final Form would otherwise store an emptied field as `undefined`. */
-function keepValue<Value>(value: Value): Value {
+function preserveValue<Value>(value: Value): Value {
   return value;
 }
 
 /** Binds a control to the field `name` of the surrounding `Form`. */
 export function useFormField<Value>(name: string): FormField<Value> {
-  const { input, meta } = useField<Value>(name, { parse: keepValue });
+  const { input, meta } = useField<Value>(name, { parse: preserveValue });
   const submitError = meta.dirtySinceLastSubmit ? undefined : meta.submitError;
   return {
     value: input.value,

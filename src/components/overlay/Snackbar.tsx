@@ -34,7 +34,7 @@ export function Snackbar({ message, action }: SnackbarProps): ReactNode {
         offset={{ opened: insets.bottom }}
         style={[
           styles.position,
-          !action && styles.untouchable,
+          !action && styles.nonInteractive,
           { bottom: insets.bottom + BOTTOM_OFFSET },
         ]}>
         <Animated.View
@@ -67,7 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: spacing.gutter,
     right: spacing.gutter,
   },
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
   snackbar: {
     flexDirection: 'row',
     alignItems: 'center',

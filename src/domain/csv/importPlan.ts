@@ -5,15 +5,15 @@ import { type Task, visitInSteps } from '../task';
 import { sumTotals, type Totals } from '../totals';
 import type { CsvEntry } from './rowEntries';
 
-export interface EntrySelection {
+export interface ImportSelection {
   entries: CsvEntry[];
   totals: Totals;
 }
 
 /** What an import adds under each answer to the question on matches. */
 export interface ImportPlan {
-  withoutMatches: EntrySelection;
-  withMatches: EntrySelection;
+  withoutMatches: ImportSelection;
+  withMatches: ImportSelection;
   /** Entries without an id that equal an entry of the journal. */
   matchCount: number;
   /** Entries whose id the journal has. They are never imported. */
@@ -42,15 +42,18 @@ export function* planImport(
   knownIds: ReadonlySet<string>,
   matchCounts: MatchCounts,
 ): Task<ImportPlan> {
-  const withoutMatches: EntrySelection = { entries: [], totals: sumTotals([]) };
-  const withMatches: EntrySelection = { entries: [], totals: sumTotals([]) };
+  const withoutMatches: ImportSelection = {
+    entries: [],
+    totals: sumTotals([]),
+  };
+  const withMatches: ImportSelection = { entries: [], totals: sumTotals([]) };
 
   yield* visitInSteps(entries, entry => {
     if (entry.id !== undefined && knownIds.has(entry.id)) {
       return;
     }
     addEntry(withMatches, entry);
-    if (entry.id !== undefined || !takeMatch(matchCounts, entry)) {
+    if (entry.id !== undefined || !consumeMatch(matchCounts, entry)) {
       addEntry(withoutMatches, entry);
     }
   });
@@ -77,7 +80,7 @@ export function getDateSpan(entries: readonly CsvEntry[]): DateRange | null {
   return span;
 }
 
-function takeMatch(matchCounts: MatchCounts, entry: CsvEntry): boolean {
+function consumeMatch(matchCounts: MatchCounts, entry: CsvEntry): boolean {
   const key = createMatchKey(entry);
   const count = matchCounts.get(key) ?? 0;
   if (count > 0) {
@@ -86,7 +89,7 @@ function takeMatch(matchCounts: MatchCounts, entry: CsvEntry): boolean {
   return count > 0;
 }
 
-function addEntry({ entries, totals }: EntrySelection, entry: CsvEntry): void {
+function addEntry({ entries, totals }: ImportSelection, entry: CsvEntry): void {
   entries.push(entry);
   totals[`${entry.type}Minor`] += BigInt(entry.amountMinor);
   totals.entryCount += 1;

@@ -12,7 +12,7 @@ import {
   type RowErrorReason,
 } from './rowEntries';
 import type { Sheet, SheetError } from './sheet';
-import { type SheetSurvey, surveySheet } from './sheetSurvey';
+import { scanSheet, type SheetScan } from './sheetScan';
 
 export interface CsvOptions extends CsvAnswers {
   fractionDigitCount: number;
@@ -59,16 +59,16 @@ export function* readSheetEntries(
     return { error: { code: 'ambiguousColumns' } };
   }
 
-  const surveyTask = surveySheet(sheet, columnMapping, options);
-  const survey = yield* scaleProgress(surveyTask, 0, 0.5);
-  const directions = resolveDirections(survey.directionEvidence, options);
-  const secondTableStart = findSecondTableStart(survey, directions);
+  const scanTask = scanSheet(sheet, columnMapping, options);
+  const scan = yield* scaleProgress(scanTask, 0, 0.5);
+  const directions = resolveDirections(scan.directionEvidence, options);
+  const secondTableStart = findSecondTableStart(scan, directions);
   if (secondTableStart) {
     const { lineNumber } = secondTableStart;
     return { error: { code: 'secondTable', lineNumber } };
   }
 
-  const formats = resolveFormats(survey.formatEvidence, options);
+  const formats = resolveFormats(scan.formatEvidence, options);
   const questions = [...formats.questions, ...directions.questions];
   const openQuestion = questions.find(({ answer }) => answer === undefined);
   if (openQuestion) {
@@ -77,7 +77,7 @@ export function* readSheetEntries(
 
   // Without an open question, this default changes the value of no amount.
   const { dateOrder, decimalSeparator = '.' } = formats;
-  const collectionTask = collectEntries(survey, {
+  const collectionTask = collectEntries(scan, {
     columns: sheet.columns,
     columnMapping,
     dateOrder,
@@ -89,7 +89,7 @@ export function* readSheetEntries(
 }
 
 function findSecondTableStart(
-  { secondHeader, directionHeading }: SheetSurvey,
+  { secondHeader, directionHeading }: SheetScan,
   { questions }: SheetDirections,
 ): CsvRecord | undefined {
   // One direction for all amounts would merge a sales and a costs section.
@@ -100,7 +100,7 @@ function findSecondTableStart(
 }
 
 function* collectEntries(
-  { rows, headings, totals, rowQuestions }: SheetSurvey,
+  { rows, headings, totals, rowQuestions }: SheetScan,
   context: RowContext,
 ): Task<Omit<SheetEntries, 'columnMapping' | 'questions'>> {
   const entries: CsvEntry[] = [];

@@ -37,7 +37,7 @@ export function detectLayout(sampleText: string): TableLayout | undefined {
     const layout = findKnownHeader(records) ?? findTableByDate(records);
     return layout ? [{ ...layout, delimiter }] : [];
   });
-  return findMostRoles(layouts);
+  return findLayoutWithMostRoles(layouts);
 }
 
 function findKnownHeader(
@@ -54,7 +54,7 @@ function findKnownHeader(
   const firstCompleteHeader = headers.find(
     ({ firstRecord }) => !findMissingRole(matchColumnNames(firstRecord.cells)),
   );
-  return firstCompleteHeader ?? findMostRoles(headers);
+  return firstCompleteHeader ?? findLayoutWithMostRoles(headers);
 }
 
 /** Locates a table whose column names are unknown or absent. */
@@ -86,7 +86,7 @@ function hasDateAndNumber({ cells }: CsvRecord): boolean {
   );
 }
 
-function findMostRoles<Layout extends { roleCount: number }>(
+function findLayoutWithMostRoles<Layout extends { roleCount: number }>(
   layouts: readonly Layout[],
 ): Layout | undefined {
   const maxRoleCount = Math.max(...layouts.map(layout => layout.roleCount));

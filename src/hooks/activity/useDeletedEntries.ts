@@ -30,12 +30,15 @@ export function useDeletedEntryCount(
   return isSuccess ? data : undefined;
 }
 
-export function useEntryRestore(): JournalMutation<DeletedEntryFilter, number> {
+export function useRestoreEntries(): JournalMutation<
+  DeletedEntryFilter,
+  number
+> {
   return useJournalMutation(({ database }, filter: DeletedEntryFilter) =>
     restoreDeletedEntries(database, filter),
   );
 }
 
-export function useEntryPurge(): JournalMutation<DeletedEntryFilter, number> {
+export function usePurgeEntries(): JournalMutation<DeletedEntryFilter, number> {
   return useJournalMutation(purgeEntries);
 }

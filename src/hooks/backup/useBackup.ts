@@ -35,7 +35,7 @@ export function useIsBackupReminderDue(): boolean {
   return isDue;
 }
 
-export function useBackupReminderDismissal(): JournalMutation {
+export function useDismissBackupReminder(): JournalMutation {
   return useJournalMutation(({ database, services }) =>
     dismissBackupReminder(database, services.clock.getNow()),
   );

@@ -15,6 +15,6 @@ export function useLastRestore(): UseQueryResult<LastRestore | null> {
   );
 }
 
-export function useRestoreUndo(): JournalMutation {
+export function useUndoRestore(): JournalMutation {
   return useJournalMutation(undoRestore);
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { type NewImport, saveImport } from '../../db/csv/csvImport';
-import type { EntrySelection } from '../../domain/csv/importPlan';
+import type { ImportSelection } from '../../domain/csv/importPlan';
 import type { CsvOptions } from '../../domain/csv/sheetEntries';
 import {
   findNextStep,
@@ -31,7 +31,7 @@ export interface CsvImport {
     draft: ImportDraft,
     changes: Partial<CsvOptions>,
   ): Promise<void>;
-  saveSelection(fileName: string, selection: EntrySelection): Promise<void>;
+  saveSelection(fileName: string, selection: ImportSelection): Promise<void>;
   openStep(step: ImportStep): void;
   closeStep(): void;
 }

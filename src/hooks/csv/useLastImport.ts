@@ -13,6 +13,6 @@ export function useLastImport(): UseQueryResult<LastImport | null> {
   );
 }
 
-export function useImportUndo(): JournalMutation {
+export function useUndoImport(): JournalMutation {
   return useJournalMutation(({ database }) => undoLastImport(database));
 }

@@ -17,19 +17,21 @@ export function useOverview(): Overview {
     // An overview names its own period, so label and figures change together.
     { placeholderData: keepPreviousData },
   );
-  const [lastCurrent, setLastCurrent] = useState<CurrentOverview | null>(null);
+  const [lastCurrentOverview, setLastCurrentOverview] =
+    useState<CurrentOverview | null>(null);
 
   if (!overview) {
     return { ...getRequestedPeriod(request), status: 'loading', figures: null };
   }
   if (overview.status === 'current') {
-    if (overview !== lastCurrent) {
-      setLastCurrent(overview);
+    if (overview !== lastCurrentOverview) {
+      setLastCurrentOverview(overview);
     }
     return overview;
   }
   // Figures in memory include the chart's, and are never older than the cache.
-  return lastCurrent && isSameRange(lastCurrent.range, overview.range)
-    ? { ...overview, figures: lastCurrent.figures }
+  return lastCurrentOverview &&
+    isSameRange(lastCurrentOverview.range, overview.range)
+    ? { ...overview, figures: lastCurrentOverview.figures }
     : overview;
 }

@@ -29,13 +29,13 @@ export function useLogoSelection(storedLogoId: string | null): LogoSelector {
     logoId: storedLogoId,
     status: 'ready',
   });
-  const latestRef = useRef(Promise.resolve(selection));
+  const latestChangeRef = useRef(Promise.resolve(selection));
 
   /** Applies the result of `change`, unless a later change has begun. */
   async function applyChange(change: Promise<LogoSelection>): Promise<void> {
-    latestRef.current = change;
+    latestChangeRef.current = change;
     const result = await change;
-    if (latestRef.current === change) {
+    if (latestChangeRef.current === change) {
       setSelection(result);
     }
   }
@@ -58,7 +58,7 @@ export function useLogoSelection(storedLogoId: string | null): LogoSelector {
     removeLogo: () =>
       void applyChange(Promise.resolve({ logoId: null, status: 'ready' })),
     waitForSelection: () =>
-      pTimeout(latestRef.current, {
+      pTimeout(latestChangeRef.current, {
         milliseconds: SAVE_WAIT_TIMEOUT_MS,
         fallback: (): LogoSelection => ({ ...selection, status: 'failed' }),
       }),

@@ -56,7 +56,7 @@ function LogAgainAction({
   const styles = useStyles();
   // Fully opaque at half the width, from where a release triggers the action.
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(1, progress.value * 2),
+    opacity: Math.min(1, progress.get() * 2),
   }));
   return (
     <Animated.View aria-hidden style={[styles.action, fadeStyle]}>

@@ -12,7 +12,7 @@ import { minHeight } from '../../styles/metrics';
 import type { ColorName } from '../../styles/themes';
 
 /** Colour is not the only signal: the row shows "Draft" or the number too. */
-const APPEARANCES: Record<
+const STATUS_STYLES: Record<
   ReceiptStatus,
   { icon: IconName; color: ColorName; backgroundColor: ColorName }
 > = {
@@ -41,7 +41,7 @@ export function ReceiptButton({ entry }: { entry: ActivityEntry }): ReactNode {
   const routeName = status === 'none' ? 'ReceiptEditor' : 'ReceiptPreview';
   return (
     <IconButton
-      {...APPEARANCES[status]}
+      {...STATUS_STYLES[status]}
       size={minHeight.chip}
       label={t(`activity.receiptButton.${status}`, { title: entry.title })}
       onPress={() => navigation.navigate(routeName, { entryId: entry.id })}

@@ -14,12 +14,12 @@ export function SelectionActionBar({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatCount } = useLocale();
-  const confirmAndDelete = useConfirmedDeletion();
+  const deleteWithConfirmation = useConfirmedDeletion();
   // Also true while Select all runs, when the count is about to change.
   const isBusy = useIsMutating() > 0;
 
   async function deleteSelection(): Promise<void> {
-    if (await confirmAndDelete([...selectedIds])) {
+    if (await deleteWithConfirmation([...selectedIds])) {
       clearSelection();
     }
   }

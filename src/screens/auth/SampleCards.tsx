@@ -65,16 +65,16 @@ function EntryCard({ type, amountMinor }: EntryCardProps): ReactNode {
     <View style={[styles.card, styles[type]]}>
       <Avatar title={title} />
       <View style={styles.text}>
-        <FixedText weight="medium">{title}</FixedText>
-        <FixedText variant="caption" color="textSecondary">
+        <UnscaledText weight="medium">{title}</UnscaledText>
+        <UnscaledText variant="caption" color="textSecondary">
           {t(`shared.entryTypes.${type}`)}
-        </FixedText>
+        </UnscaledText>
       </View>
-      <FixedText
+      <UnscaledText
         variant="bodyStrong"
         color={type === 'in' ? 'moneyInText' : 'textPrimary'}>
         {formatMoney(amountMinor, { showPlusSign: true })}
-      </FixedText>
+      </UnscaledText>
     </View>
   );
 }
@@ -85,12 +85,12 @@ function ProfitCard({ amountMinor }: { amountMinor: number }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.profitCard}>
-      <FixedText variant="label" color="onInverse">
+      <UnscaledText variant="label" color="onInverse">
         {t('auth.welcome.sampleProfit')}
-      </FixedText>
-      <FixedText variant="display" color="inverseAccent">
+      </UnscaledText>
+      <UnscaledText variant="display" color="inverseAccent">
         {formatMoney(amountMinor)}
-      </FixedText>
+      </UnscaledText>
       <View style={styles.trendBadge}>
         <GradientIcon icon="arrow-trend-up" size={44} />
       </View>
@@ -98,7 +98,7 @@ function ProfitCard({ amountMinor }: { amountMinor: number }): ReactNode {
   );
 }
 
-function FixedText(textProps: AppTextProps): ReactNode {
+function UnscaledText(textProps: AppTextProps): ReactNode {
   return <AppText {...textProps} allowFontScaling={false} />;
 }
 

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { GradientIcon } from '../../components/GradientIcon';
 import { IconButton } from '../../components/IconButton';
 import {
-  useBackupReminderDismissal,
+  useDismissBackupReminder,
   useIsBackupReminderDue,
 } from '../../hooks/backup/useBackup';
 import { useSnackbar } from '../../hooks/useSnackbar';
@@ -19,7 +19,7 @@ export function BackupReminder(): ReactNode {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const isDue = useIsBackupReminderDue();
-  const dismissal = useBackupReminderDismissal();
+  const dismissal = useDismissBackupReminder();
 
   function dismissReminder(): Promise<void> {
     return dismissal

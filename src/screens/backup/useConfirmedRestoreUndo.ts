@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/overlay/ConfirmationProvider';
 import type { LastRestore } from '../../domain/backup/backup';
-import { useRestoreUndo } from '../../hooks/backup/useLastRestore';
+import { useUndoRestore } from '../../hooks/backup/useLastRestore';
 import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useSnackbar } from '../../hooks/useSnackbar';
 
@@ -18,7 +18,7 @@ export function useConfirmedRestoreUndo(): ConfirmedRestoreUndo {
   const getCountOptions = useCountOptions();
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
-  const { isPending, isSuccess, mutateAsync } = useRestoreUndo();
+  const { isPending, isSuccess, mutateAsync } = useUndoRestore();
   // An entry logged on another screen meanwhile would be lost without a warning.
   usePreventRemove(isPending, () => {});
 

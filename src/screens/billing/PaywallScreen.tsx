@@ -27,7 +27,7 @@ export function PaywallScreen({
   const { t } = useTranslation();
   const isPro = useIsPro();
 
-  function leavePaywall(): void {
+  function closePaywall(): void {
     if (params.reason === 'statement') {
       navigation.replace('StatementExport', { range: params.range });
     } else {
@@ -45,7 +45,7 @@ export function PaywallScreen({
       message={t(`billing.success.${params.reason}.message`)}>
       <Button
         label={t(`billing.success.${params.reason}.action`)}
-        onPress={leavePaywall}
+        onPress={closePaywall}
       />
     </MessageScreen>
   );

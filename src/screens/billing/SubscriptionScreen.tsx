@@ -58,7 +58,7 @@ export function SubscriptionScreen({
       {isLoadingError && (
         <LoadError
           title={t('billing.subscription.loadFailed')}
-          onRetry={() => refetch()}
+          onRetry={refetch}
         />
       )}
       {plan && <PlanDetails plan={plan} />}

@@ -54,10 +54,7 @@ export function CsvExportScreen({
     <ScrollScreen header={header}>
       <AppText color="textSecondary">{t('csv.export.intro')}</AppText>
       {isError ? (
-        <LoadError
-          title={t('csv.export.loadFailed')}
-          onRetry={() => refetch()}
-        />
+        <LoadError title={t('csv.export.loadFailed')} onRetry={refetch} />
       ) : (
         <>
           <Shimmer height={RANGE_FIELDS_HEIGHT} borderRadius={radius.card} />
@@ -110,10 +107,7 @@ function ExportForm({ header, dateSpan }: ExportFormProps): ReactNode {
         <Banner tone="info" message={t('csv.export.emptyRange')} />
       )}
       {isError ? (
-        <LoadError
-          title={t('csv.export.loadFailed')}
-          onRetry={() => refetch()}
-        />
+        <LoadError title={t('csv.export.loadFailed')} onRetry={refetch} />
       ) : (
         <TotalsCard totals={totals} />
       )}

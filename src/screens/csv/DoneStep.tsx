@@ -9,7 +9,7 @@ import type { Totals } from '../../domain/totals';
 import { useLastImport } from '../../hooks/csv/useLastImport';
 import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { type StepProps, StepScreen } from './StepScreen';
-import { useConfirmedUndo } from './useConfirmedUndo';
+import { useConfirmedImportUndo } from './useConfirmedImportUndo';
 
 interface DoneStepProps extends StepProps {
   totals: Totals;
@@ -20,7 +20,7 @@ export function DoneStep({ csvImport, totals }: DoneStepProps): ReactNode {
   const navigation = useNavigation();
   const getCountOptions = useCountOptions();
   const { data: lastImport } = useLastImport();
-  const { isUndoing, undoImport } = useConfirmedUndo();
+  const { isUndoing, undoImport } = useConfirmedImportUndo();
   const title = t('csv.done.title', getCountOptions(totals.entryCount));
   useAnnouncement(title);
 

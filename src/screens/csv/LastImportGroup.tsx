@@ -10,7 +10,7 @@ import { useLastImport } from '../../hooks/csv/useLastImport';
 import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useRelativeDateFormat } from '../../hooks/locale/useRelativeDateFormat';
 import { useTheme } from '../../styles/ThemeContext';
-import { useConfirmedUndo } from './useConfirmedUndo';
+import { useConfirmedImportUndo } from './useConfirmedImportUndo';
 
 export function LastImportGroup(): ReactNode {
   const { t } = useTranslation();
@@ -18,12 +18,10 @@ export function LastImportGroup(): ReactNode {
   const getCountOptions = useCountOptions();
   const formatRelativeDate = useRelativeDateFormat('monthDay');
   const { data: lastImport, isError, refetch } = useLastImport();
-  const { isUndoing, undoImport } = useConfirmedUndo();
+  const { isUndoing, undoImport } = useConfirmedImportUndo();
 
   if (isError) {
-    return (
-      <LoadError title={t('csv.undo.loadFailed')} onRetry={() => refetch()} />
-    );
+    return <LoadError title={t('csv.undo.loadFailed')} onRetry={refetch} />;
   }
   if (!lastImport) {
     return null;

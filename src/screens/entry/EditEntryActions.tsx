@@ -27,10 +27,8 @@ export function EditEntryActions({
 
   // The receipt editor can change the entry, so this form must not stay open.
   function openReceipt(): void {
-    const screenName = entry.receipt ? 'ReceiptPreview' : 'ReceiptEditor';
-    navigation.dispatch(
-      StackActions.replace(screenName, { entryId: entry.id }),
-    );
+    const routeName = entry.receipt ? 'ReceiptPreview' : 'ReceiptEditor';
+    navigation.dispatch(StackActions.replace(routeName, { entryId: entry.id }));
   }
 
   return (

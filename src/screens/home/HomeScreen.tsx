@@ -9,7 +9,7 @@ import { HomeDetails } from './HomeDetails';
 import { HomeHeader } from './HomeHeader';
 import { NewMonthBanner } from './NewMonthBanner';
 import { StaleBanner } from './StaleBanner';
-import { TotalsCards } from './TotalsCards';
+import { TypeTotalCards } from './TypeTotalCards';
 import { useRefreshControl } from './useManualRefresh';
 
 export function HomeScreen(): ReactNode {
@@ -25,7 +25,7 @@ export function HomeScreen(): ReactNode {
         {overview.newMonthNotice && (
           <NewMonthBanner {...overview.newMonthNotice} />
         )}
-        <TotalsCards overview={overview} />
+        <TypeTotalCards overview={overview} />
         <BackupReminder />
         <HomeDetails overview={overview} />
       </View>

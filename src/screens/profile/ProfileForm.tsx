@@ -37,7 +37,7 @@ export function ProfileForm({
   const { regionCurrencyCode } = useLocale();
   const showSnackbar = useSnackbar();
   const confirmCurrencyChange = useCurrencyChangeConfirmation();
-  const saving = useSaveProfile();
+  const save = useSaveProfile();
   const initialValues: ProfileFormValues = {
     name: storedProfile?.name ?? '',
     currency: storedProfile?.currency ?? regionCurrencyCode,
@@ -65,7 +65,7 @@ export function ProfileForm({
       return false;
     }
     const { logoId, newLogo, status } = await logoSelector.waitForSelection();
-    await saving.mutateAsync({
+    await save.mutateAsync({
       profile: { ...cleanProfileForm(values), logoId },
       newLogo,
     });

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/overlay/ConfirmationProvider';
 import type { DeletedEntryFilter } from '../../domain/activity/deletedEntry';
 import {
-  useEntryPurge,
-  useEntryRestore,
+  usePurgeEntries,
+  useRestoreEntries,
 } from '../../hooks/activity/useDeletedEntries';
 import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useSnackbar } from '../../hooks/useSnackbar';
@@ -23,8 +23,8 @@ export function useDeletedEntryActions(): DeletedEntryActions {
   const getCountOptions = useCountOptions();
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
-  const restore = useEntryRestore();
-  const purge = useEntryPurge();
+  const restore = useRestoreEntries();
+  const purge = usePurgeEntries();
 
   function showResult(result: 'restored' | 'purged', count: number): void {
     showSnackbar(t(`recentlyDeleted.${result}`, getCountOptions(count)));

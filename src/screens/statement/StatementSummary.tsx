@@ -10,9 +10,7 @@ export function StatementSummary({ range }: { range: DateRange }): ReactNode {
   const { t } = useTranslation();
   const { data: totals, isError, refetch } = useRangeTotals(range);
   if (isError) {
-    return (
-      <LoadError title={t('statement.loadFailed')} onRetry={() => refetch()} />
-    );
+    return <LoadError title={t('statement.loadFailed')} onRetry={refetch} />;
   }
   return (
     <>

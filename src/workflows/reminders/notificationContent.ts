@@ -15,17 +15,17 @@ export interface ContentOptions {
   areFiguresHidden: boolean;
 }
 
-export function buildNotifications(
+export function createReminderNotifications(
   { nudges, summaries }: ReminderSchedule,
   options: ContentOptions,
 ): LocalNotification[] {
   return [
-    ...nudges.map(buildNudgeNotification),
-    ...summaries.map(summary => buildSummaryNotification(summary, options)),
+    ...nudges.map(createNudgeNotification),
+    ...summaries.map(summary => createSummaryNotification(summary, options)),
   ];
 }
 
-function buildNudgeNotification({ date, fireAt }: Nudge): LocalNotification {
+function createNudgeNotification({ date, fireAt }: Nudge): LocalNotification {
   return {
     id: `nudge-${date}`,
     title: i18n.t('reminders.nudge.title'),
@@ -35,7 +35,7 @@ function buildNudgeNotification({ date, fireAt }: Nudge): LocalNotification {
   };
 }
 
-function buildSummaryNotification(
+function createSummaryNotification(
   summary: Summary,
   options: ContentOptions,
 ): LocalNotification {

@@ -14,7 +14,10 @@ import {
   type ReminderSchedule,
 } from '../../domain/reminders/schedule';
 import type { JournalScope } from '../journal';
-import { buildNotifications, type ContentOptions } from './notificationContent';
+import {
+  type ContentOptions,
+  createReminderNotifications,
+} from './notificationContent';
 
 interface SyncOptions extends ContentOptions {
   weekStartsOn: Weekday;
@@ -68,7 +71,7 @@ async function applySchedule(
     return;
   }
   await services.notifications.replacePendingNotifications(
-    buildNotifications(schedule, contentOptions),
+    createReminderNotifications(schedule, contentOptions),
   );
   const nudges = [...firedNudges, ...schedule.nudges];
   if (JSON.stringify(nudges) !== JSON.stringify(storedNudges)) {

@@ -32,8 +32,8 @@ export function ReceiptNumberField({
         value={value}
         error={error}
         accessory={printedNumber}
-        keyboardType="number-pad"
-        returnKeyType="done"
+        inputMode="numeric"
+        enterKeyHint="done"
         autoComplete="off"
         selectTextOnFocus
         onChangeText={onChange}

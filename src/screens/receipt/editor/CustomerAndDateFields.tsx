@@ -29,7 +29,7 @@ export function CustomerAndDateFields(): ReactNode {
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="done"
+          enterKeyHint="done"
           value={value}
           error={error}
           onChangeText={onChange}

@@ -79,7 +79,7 @@ export function ItemFields({
           label={t('receipt.item.description', { position })}
           placeholder={t('receipt.item.descriptionPlaceholder')}
           autoFocus={isBlankItem(values)}
-          returnKeyType="next"
+          enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => quantityRef.current?.focus()}
           style={styles.description}
@@ -105,7 +105,7 @@ export function ItemFields({
           placeholder={t('receipt.item.quantityPlaceholder')}
           inputMode="decimal"
           selectTextOnFocus
-          returnKeyType="next"
+          enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => priceRef.current?.focus()}
           style={{ width: QUANTITY_TEXT_WIDTH * fontScale + FIELD_PADDING }}
@@ -117,7 +117,7 @@ export function ItemFields({
           label={t('receipt.item.unitPrice', { position })}
           placeholder={t('receipt.item.unitPricePlaceholder')}
           inputMode="decimal"
-          returnKeyType="done"
+          enterKeyHint="done"
           style={[
             styles.price,
             { flexBasis: MIN_PRICE_TEXT_WIDTH * fontScale + FIELD_PADDING },

@@ -45,7 +45,7 @@ export function ReceiptFormFields(): ReactNode {
           t('receipt.editor.defaultSaleTitle'),
         )}
         autoComplete="off"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <NoteField />
     </>

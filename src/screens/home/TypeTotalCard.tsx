@@ -19,12 +19,15 @@ import { SplitRow } from './SplitRow';
 import { useLastUpdatedText } from './useLastUpdatedText';
 import { useOpenActivity } from './useOpenActivity';
 
-interface TotalCardProps {
+interface TypeTotalCardProps {
   type: EntryType;
   overview: Overview;
 }
 
-export function TotalCard({ type, overview }: TotalCardProps): ReactNode {
+export function TypeTotalCard({
+  type,
+  overview,
+}: TypeTotalCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useMoney();
   const openActivity = useOpenActivity();

@@ -19,7 +19,7 @@ import { countHeaderRoles, MIN_HEADER_ROLE_COUNT } from './tableLayout';
 import { COLUMN_LABELS, hasTypeWord, normalizeLabel } from './vocabulary';
 
 /** What one pass over all records finds, before any entry is built. */
-export interface SheetSurvey {
+export interface SheetScan {
   /** Every record that is neither a heading nor an undated total. */
   rows: SheetRow[];
   headings: CsvRecord[];
@@ -33,12 +33,12 @@ export interface SheetSurvey {
   rowQuestions: RowQuestions;
 }
 
-export function* surveySheet(
+export function* scanSheet(
   sheet: Sheet,
   columnMapping: ColumnMapping,
   options: CsvAnswers & { fractionDigitCount: number },
-): Task<SheetSurvey> {
-  const survey: SheetSurvey = {
+): Task<SheetScan> {
+  const scan: SheetScan = {
     rows: [],
     headings: [...sheet.preamble],
     totals: [],
@@ -56,24 +56,24 @@ export function* surveySheet(
     const row = readRow(record);
     switch (classifyRow(row)) {
       case 'header':
-        survey.headings.push(record);
+        scan.headings.push(record);
         if (normalizeLabel(record.cells.join()) !== headerLabel) {
-          survey.secondHeader ??= record;
+          scan.secondHeader ??= record;
         }
         break;
       case 'heading':
-        survey.headings.push(record);
-        if (survey.rows.length > 0 && hasTypeWord(record.cells.join())) {
-          survey.directionHeading ??= record;
+        scan.headings.push(record);
+        if (scan.rows.length > 0 && hasTypeWord(record.cells.join())) {
+          scan.directionHeading ??= record;
         }
         break;
       case 'total':
-        survey.totals.push(record);
+        scan.totals.push(record);
         break;
       case 'data':
         addDataRow(
-          survey,
-          applyRowAnswers(row, lastDatedRow, options, survey.rowQuestions),
+          scan,
+          applyRowAnswers(row, lastDatedRow, options, scan.rowQuestions),
           options.fractionDigitCount,
         );
     }
@@ -82,7 +82,7 @@ export function* surveySheet(
       lastDatedRow = row;
     }
   });
-  return survey;
+  return scan;
 }
 
 function classifyRow(row: SheetRow): 'header' | 'heading' | 'total' | 'data' {
@@ -118,14 +118,14 @@ function isHeader({ record, dateCell }: SheetRow): boolean {
 }
 
 function addDataRow(
-  survey: SheetSurvey,
+  scan: SheetScan,
   row: SheetRow,
   fractionDigitCount: number,
 ): void {
-  survey.rows.push(row);
+  scan.rows.push(row);
   // The sign of a total proves nothing about the signs of the other rows.
   if (hasDate(row.dates) && !row.isTotal) {
-    addFormatEvidence(survey.formatEvidence, row, fractionDigitCount);
-    addDirectionEvidence(survey.directionEvidence, row);
+    addFormatEvidence(scan.formatEvidence, row, fractionDigitCount);
+    addDirectionEvidence(scan.directionEvidence, row);
   }
 }

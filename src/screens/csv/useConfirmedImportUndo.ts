@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/overlay/ConfirmationProvider';
 import type { LastImport } from '../../domain/csv/lastImport';
-import { useImportUndo } from '../../hooks/csv/useLastImport';
+import { useUndoImport } from '../../hooks/csv/useLastImport';
 import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useSnackbar } from '../../hooks/useSnackbar';
 
-interface ConfirmedUndo {
+interface ConfirmedImportUndo {
   isUndoing: boolean;
   /** Asks, undoes the import, and resolves to true if it did. */
   undoImport(lastImport: LastImport): Promise<boolean>;
 }
 
-export function useConfirmedUndo(): ConfirmedUndo {
+export function useConfirmedImportUndo(): ConfirmedImportUndo {
   const { t } = useTranslation();
   const getCountOptions = useCountOptions();
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
-  const undo = useImportUndo();
+  const undo = useUndoImport();
 
   function confirmUndo({
     removableCount,

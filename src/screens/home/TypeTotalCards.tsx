@@ -4,12 +4,16 @@ import { ENTRY_TYPES } from '../../domain/entry';
 import type { Overview } from '../../domain/figures/overview';
 import { spacing } from '../../styles/metrics';
 import { StaleTheme } from './StaleTheme';
-import { TotalCard } from './TotalCard';
+import { TypeTotalCard } from './TypeTotalCard';
 
 const MIN_CARD_WIDTH = 120;
 
 /** Money in and money out, side by side, or stacked when the text is large. */
-export function TotalsCards({ overview }: { overview: Overview }): ReactNode {
+export function TypeTotalCards({
+  overview,
+}: {
+  overview: Overview;
+}): ReactNode {
   const { fontScale } = useWindowDimensions();
   const flexBasis = MIN_CARD_WIDTH * fontScale;
   return (
@@ -17,7 +21,7 @@ export function TotalsCards({ overview }: { overview: Overview }): ReactNode {
       <View style={styles.row}>
         {ENTRY_TYPES.map(type => (
           <View key={type} style={[styles.cell, { flexBasis }]}>
-            <TotalCard type={type} overview={overview} />
+            <TypeTotalCard type={type} overview={overview} />
           </View>
         ))}
       </View>

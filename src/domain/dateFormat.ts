@@ -1,6 +1,7 @@
 import {
   type DateRange,
   getMonthKey,
+  isSameYear,
   type LocalDate,
   toLocalNoon,
 } from './localDate';
@@ -89,8 +90,4 @@ export function createDateFormatter({
   }
 
   return { formatDate, formatRange, formatShortRange, formatTime };
-}
-
-export function isSameYear(left: LocalDate, right: LocalDate): boolean {
-  return left.slice(0, 4) === right.slice(0, 4);
 }

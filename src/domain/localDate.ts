@@ -69,6 +69,10 @@ export function isSameRange(left: DateRange, right: DateRange): boolean {
   return left.start === right.start && left.end === right.end;
 }
 
+export function isSameYear(left: LocalDate, right: LocalDate): boolean {
+  return left.slice(0, 4) === right.slice(0, 4);
+}
+
 export function getWeekday(date: LocalDate): Weekday {
   return toLocalNoon(date).getDay() as Weekday;
 }

@@ -4,7 +4,8 @@ import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { NavigationShell } from './NavigationShell';
-import { Stack, useScreenOptions } from './Stack';
+import { Stack } from './Stack';
+import { useScreenOptions } from './useScreenOptions';
 
 export function AuthNavigator(): ReactNode {
   const screenOptions = useScreenOptions('default');

@@ -26,8 +26,9 @@ import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDelete
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { StatementExportScreen } from '../screens/statement/StatementExportScreen';
 import { NavigationShell } from './NavigationShell';
-import { Stack, useScreenOptions } from './Stack';
+import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
+import { useScreenOptions } from './useScreenOptions';
 
 /** The screens of a signed-in owner: Setup until a profile exists. */
 export function JournalNavigator(): ReactNode {

@@ -1,20 +1,4 @@
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
-import { useReducedMotion } from 'react-native-reanimated';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { StackParamList } from './routes';
 
 export const Stack = createNativeStackNavigator<StackParamList>();
-
-/** Screens draw their own headers. Reduced motion turns `animation` off. */
-export function useScreenOptions(
-  animation: 'default' | 'slide_from_bottom',
-): NativeStackNavigationOptions {
-  const isMotionReduced = useReducedMotion();
-  return {
-    headerShown: false,
-    animation: isMotionReduced ? 'none' : animation,
-    animationDuration: 250,
-  };
-}

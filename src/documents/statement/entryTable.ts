@@ -1,6 +1,5 @@
-import { isSameYear } from '../../domain/dateFormat';
 import type { EntryType } from '../../domain/entry';
-import type { LocalDate } from '../../domain/localDate';
+import { isSameYear, type LocalDate } from '../../domain/localDate';
 import type { FormatMoney } from '../../domain/moneyFormat';
 import { formatReceiptNumber } from '../../domain/receiptNumber';
 import type {

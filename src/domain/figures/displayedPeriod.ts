@@ -1,5 +1,4 @@
-import { isSameYear } from '../dateFormat';
-import type { DateRange } from '../localDate';
+import { type DateRange, isSameYear } from '../localDate';
 import { type Calendar, getPeriodRange, type Period } from '../periods';
 
 export interface PeriodRequest {

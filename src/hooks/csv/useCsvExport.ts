@@ -1,9 +1,7 @@
-import { useMutation, type UseQueryResult } from '@tanstack/react-query';
-import { getJournalDateSpan } from '../../db/entries/journalDateSpan';
+import { useMutation } from '@tanstack/react-query';
 import type { DateRange } from '../../domain/localDate';
 import { exportCsv } from '../../workflows/csv/exportCsv';
 import { useJournalScope } from '../journal/JournalContext';
-import { useJournalQuery } from '../journal/useJournalQuery';
 import { useMoney } from '../locale/useMoney';
 import { useProgress } from '../useProgress';
 
@@ -13,12 +11,6 @@ interface CsvExport {
   percent: number;
   /** Never rejects: a failure sets `hasFailed`. */
   exportRange(range: DateRange): Promise<void>;
-}
-
-export function useJournalDateSpan(): UseQueryResult<DateRange | null> {
-  return useJournalQuery(['csv', 'dateSpan'], ({ database }) =>
-    getJournalDateSpan(database),
-  );
 }
 
 export function useCsvExport(): CsvExport {

@@ -1,5 +1,4 @@
-import { isSameYear } from '../../domain/dateFormat';
-import type { DateRange } from '../../domain/localDate';
+import { type DateRange, isSameYear } from '../../domain/localDate';
 import { useCalendar } from '../locale/useCalendar';
 import { useLocale } from '../locale/useLocale';
 

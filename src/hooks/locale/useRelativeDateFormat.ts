@@ -1,7 +1,11 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DateStyle, isSameYear } from '../../domain/dateFormat';
-import { addDaysToDate, type LocalDate } from '../../domain/localDate';
+import type { DateStyle } from '../../domain/dateFormat';
+import {
+  addDaysToDate,
+  isSameYear,
+  type LocalDate,
+} from '../../domain/localDate';
 import { useCalendar } from './useCalendar';
 import { useLocale } from './useLocale';
 

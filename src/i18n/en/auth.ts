@@ -1,5 +1,4 @@
 export const auth = {
-  wordmark: 'salejot',
   createAccount: 'Create account',
   signIn: 'Sign in',
   sessionNotSaved:

@@ -1,5 +1,6 @@
 export const shared = {
   appName: 'Salejot',
+  wordmark: 'salejot',
   back: 'Back',
   cancel: 'Cancel',
   clearSearch: 'Clear search',

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PagedCardList } from '../../components/list/PagedCardList';
 import type { ActivityEntry } from '../../domain/activity/activityEntry';
 import { isFilterActive } from '../../domain/activity/filterValues';
 import type { EntryFilter } from '../../domain/entry';
@@ -11,7 +12,6 @@ import { useRelativeDateFormat } from '../../hooks/locale/useRelativeDateFormat'
 import { NoEntries, NoResults } from './ActivityEmptyStates';
 import { ActivityRow } from './ActivityRow';
 import { FilterSummary } from './FilterSummary';
-import { PagedCardList } from './PagedCardList';
 import type { EntrySelection } from './useEntrySelection';
 
 interface ActivityListProps {

@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BackHeader } from '../../components/layout/BackHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { Ribbon } from '../../components/Ribbon';
+import { Wordmark } from '../../components/Wordmark';
 import { BAR_MAX_FONT_SCALE, minHeight, spacing } from '../../styles/metrics';
-import { Ribbon } from './Ribbon';
-import { Wordmark } from './Wordmark';
 
 /** In a shorter window, the wordmark would push the button out of view. */
 const WORDMARK_MIN_WINDOW_HEIGHT = 660;

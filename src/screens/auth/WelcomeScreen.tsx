@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { Ribbon } from '../../components/Ribbon';
+import { Wordmark } from '../../components/Wordmark';
 import { useSignOutNotice } from '../../hooks/session/useSignOutNotice';
 import type { StackScreenProps } from '../../navigation/routes';
 import { BAR_MAX_FONT_SCALE, spacing } from '../../styles/metrics';
-import { Ribbon } from './Ribbon';
 import { SampleCards } from './SampleCards';
 import { SignOutBanner } from './SignOutBanner';
-import { Wordmark } from './Wordmark';
 
 export function WelcomeScreen({
   navigation,

@@ -18,7 +18,8 @@ import {
   isRangeOrdered,
   isSameRange,
 } from '../../domain/localDate';
-import { useCsvExport, useJournalDateSpan } from '../../hooks/csv/useCsvExport';
+import { useCsvExport } from '../../hooks/csv/useCsvExport';
+import { useJournalDateSpan } from '../../hooks/entries/useJournalDateSpan';
 import { useRangeTotals } from '../../hooks/entries/useRangeTotals';
 import type { StackScreenProps } from '../../navigation/routes';
 import { radius } from '../../styles/metrics';

@@ -6,17 +6,17 @@ import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { FittedText } from '../../components/FittedText';
 import { GradientFill } from '../../components/GradientFill';
+import { SplitRow } from '../../components/layout/SplitRow';
 import { Shimmer } from '../../components/Shimmer';
 import type { Overview } from '../../domain/figures/overview';
 import { calculateProfit } from '../../domain/totals';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { radius, spacing } from '../../styles/metrics';
+import { useOpenActivity } from '../activity/useOpenActivity';
 import { Greeting } from './Greeting';
 import { PeriodPicker } from './PeriodPicker';
 import { ProfitCaption } from './ProfitCaption';
-import { SplitRow } from './SplitRow';
 import { StaleTheme } from './StaleTheme';
-import { useOpenActivity } from './useOpenActivity';
 
 export function HomeHeader({ overview }: { overview: Overview }): ReactNode {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EdgeToEdgeScrollView } from '../../components/layout/EdgeToEdgeScrollView';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { useOverview } from '../../hooks/figures/useOverview';
 import { spacing } from '../../styles/metrics';
 import { BackupReminder } from '../backup/BackupReminder';
@@ -10,7 +11,6 @@ import { HomeHeader } from './HomeHeader';
 import { NewMonthBanner } from './NewMonthBanner';
 import { StaleBanner } from './StaleBanner';
 import { TypeTotalCards } from './TypeTotalCards';
-import { useRefreshControl } from './useManualRefresh';
 
 export function HomeScreen(): ReactNode {
   const insets = useSafeAreaInsets();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { SplitRow } from '../../components/layout/SplitRow';
 import { spacing } from '../../styles/metrics';
-import { SplitRow } from './SplitRow';
 
 interface SectionProps {
   title: string;

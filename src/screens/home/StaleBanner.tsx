@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { useManualRefresh } from './useManualRefresh';
+import { useManualRefresh } from '../../hooks/journal/useManualRefresh';
 
 export function StaleBanner(): ReactNode {
   const { t } = useTranslation();

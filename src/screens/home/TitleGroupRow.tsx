@@ -4,6 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
+import { ENTRY_TYPE_STYLES } from '../../components/entryTypeStyles';
+import { SplitRow } from '../../components/layout/SplitRow';
 import { ProportionBar } from '../../components/ProportionBar';
 import { calculateFraction, formatShare } from '../../domain/figures/ratios';
 import type { DateRange } from '../../domain/localDate';
@@ -11,9 +13,7 @@ import type { TitleGroup } from '../../domain/totals';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { spacing } from '../../styles/metrics';
 import { textVariants } from '../../styles/typography';
-import { ENTRY_TYPE_STYLES } from './entryTypeStyles';
-import { SplitRow } from './SplitRow';
-import { useOpenActivity } from './useOpenActivity';
+import { useOpenActivity } from '../activity/useOpenActivity';
 
 /** With less room for the title, the amount moves to a line of its own. */
 const MIN_TITLE_WIDTH = 96;

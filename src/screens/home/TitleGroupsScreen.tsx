@@ -8,6 +8,8 @@ import { Card } from '../../components/Card';
 import { FittedText } from '../../components/FittedText';
 import { BackHeader } from '../../components/layout/BackHeader';
 import { Screen } from '../../components/layout/Screen';
+import { SplitRow } from '../../components/layout/SplitRow';
+import { CardSegment } from '../../components/list/CardSegment';
 import { RowsShimmer } from '../../components/list/RowsShimmer';
 import { LoadError } from '../../components/LoadError';
 import { StateMessage } from '../../components/StateMessage';
@@ -22,9 +24,7 @@ import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useMoney } from '../../hooks/locale/useMoney';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../styles/metrics';
-import { CardSegment } from '../activity/CardSegment';
 import { PeriodPicker } from './PeriodPicker';
-import { SplitRow } from './SplitRow';
 import { TitleGroupRow } from './TitleGroupRow';
 
 /** Every source or every cost of Home's period. */

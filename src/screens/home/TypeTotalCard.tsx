@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { ENTRY_TYPE_STYLES } from '../../components/entryTypeStyles';
 import { FittedText } from '../../components/FittedText';
 import { IconBadge } from '../../components/IconBadge';
+import { SplitRow } from '../../components/layout/SplitRow';
 import { Shimmer } from '../../components/Shimmer';
 import { Tag } from '../../components/Tag';
 import type { EntryType } from '../../domain/entry';
@@ -14,10 +16,8 @@ import { calculatePercentChange } from '../../domain/figures/ratios';
 import { getTypeTotal } from '../../domain/totals';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { spacing } from '../../styles/metrics';
-import { ENTRY_TYPE_STYLES } from './entryTypeStyles';
-import { SplitRow } from './SplitRow';
+import { useOpenActivity } from '../activity/useOpenActivity';
 import { useLastUpdatedText } from './useLastUpdatedText';
-import { useOpenActivity } from './useOpenActivity';
 
 interface TypeTotalCardProps {
   type: EntryType;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { isSameYear } from '../../domain/dateFormat';
 import type { StoredTotals } from '../../domain/figures/overview';
-import { toLocalDate } from '../../domain/localDate';
+import { isSameYear, toLocalDate } from '../../domain/localDate';
 import { useCalendar } from '../../hooks/locale/useCalendar';
 import { useLocale } from '../../hooks/locale/useLocale';
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { SplitRow } from '../../components/layout/SplitRow';
 import { ProportionBar } from '../../components/ProportionBar';
 import {
   calculateFraction,
@@ -10,7 +11,6 @@ import {
 import { useMoney } from '../../hooks/locale/useMoney';
 import { spacing } from '../../styles/metrics';
 import type { ColorName } from '../../styles/themes';
-import { SplitRow } from '../home/SplitRow';
 
 export interface ComparisonBar {
   label: string;

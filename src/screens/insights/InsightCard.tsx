@@ -9,7 +9,7 @@ import { IconBadge } from '../../components/IconBadge';
 import type { EntryFilter } from '../../domain/entry';
 import type { Insight } from '../../domain/insights/insights';
 import { spacing } from '../../styles/metrics';
-import { useOpenActivity } from '../home/useOpenActivity';
+import { useOpenActivity } from '../activity/useOpenActivity';
 
 type CardKind = Exclude<Insight['kind'], 'changeVsPrevious'>;
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { TitleHeader } from '../../components/layout/TitleHeader';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { useOverview } from '../../hooks/figures/useOverview';
 import { spacing } from '../../styles/metrics';
 import { NewMonthBanner } from '../home/NewMonthBanner';
 import { PeriodPicker } from '../home/PeriodPicker';
-import { useRefreshControl } from '../home/useManualRefresh';
 import { InsightList } from './InsightList';
 
 export function InsightsScreen(): ReactNode {

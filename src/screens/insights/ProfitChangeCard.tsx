@@ -13,8 +13,8 @@ import { radius, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/ThemeContext';
 import type { ColorName } from '../../styles/themes';
 import { fontFamily } from '../../styles/typography';
+import { useOpenActivity } from '../activity/useOpenActivity';
 import { useBaselineText } from '../home/useBaselineText';
-import { useOpenActivity } from '../home/useOpenActivity';
 import { type ComparisonBar, ComparisonBars } from './ComparisonBars';
 
 /** Keeps the longest amount on one line of the narrowest screen. */

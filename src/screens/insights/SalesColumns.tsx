@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { AxisText } from '../../components/AxisText';
 import { calculateFraction } from '../../domain/figures/ratios';
 import type {
   SalesPattern,
@@ -8,7 +9,6 @@ import type {
 import type { LocalDate } from '../../domain/localDate';
 import { spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/ThemeContext';
-import { AxisText } from '../home/chart/AxisText';
 
 const MAX_BAR_HEIGHT = 40;
 const MIN_BAR_HEIGHT = 3;

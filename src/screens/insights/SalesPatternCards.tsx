@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Trans } from 'react-i18next';
-import { isSameYear } from '../../domain/dateFormat';
 import type { SalesPatternInsight } from '../../domain/insights/insights';
+import { isSameYear } from '../../domain/localDate';
 import { useCalendar } from '../../hooks/locale/useCalendar';
 import { useLocale } from '../../hooks/locale/useLocale';
 import { useMoney } from '../../hooks/locale/useMoney';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Trans } from 'react-i18next';
+import { ENTRY_TYPE_STYLES } from '../../components/entryTypeStyles';
 import { ProportionBar } from '../../components/ProportionBar';
 import { calculateFraction, formatShare } from '../../domain/figures/ratios';
 import type { TopGroupInsight } from '../../domain/insights/insights';
 import { useMoney } from '../../hooks/locale/useMoney';
-import { ENTRY_TYPE_STYLES } from '../home/entryTypeStyles';
 import { InsightCard } from './InsightCard';
 import { createSentenceElements } from './sentenceElements';
 

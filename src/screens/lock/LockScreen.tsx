@@ -5,12 +5,12 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { MessageScreen } from '../../components/layout/MessageScreen';
 import { useConfirmation } from '../../components/overlay/ConfirmationProvider';
+import { Ribbon } from '../../components/Ribbon';
 import { useBackButton } from '../../components/useBackButton';
+import { Wordmark } from '../../components/Wordmark';
 import { useUnlockPrompt } from '../../hooks/lock/useUnlockPrompt';
 import { useSignOut } from '../../hooks/session/useSignOut';
 import { spacing } from '../../styles/metrics';
-import { Ribbon } from '../auth/Ribbon';
-import { Wordmark } from '../auth/Wordmark';
 
 export function LockScreen(): ReactNode {
   const { t } = useTranslation();

@@ -5,11 +5,11 @@ import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { FieldMessage } from '../../components/form/FieldMessage';
 import { IconButton } from '../../components/IconButton';
+import { LogoTile } from '../../components/LogoTile';
 import { Shimmer } from '../../components/Shimmer';
 import { useLogoImage } from '../../hooks/profile/useLogoImage';
 import type { LogoSelector } from '../../hooks/profile/useLogoSelection';
 import { radius, spacing } from '../../styles/metrics';
-import { LogoTile } from './LogoTile';
 
 const TILE_SIZE = 72;
 

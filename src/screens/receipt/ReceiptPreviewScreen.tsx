@@ -15,7 +15,8 @@ import { ShareActions } from './preview/ShareActions';
 import { useReceiptCapture } from './preview/useReceiptCapture';
 import { ReceiptFallback } from './ReceiptFallback';
 import { PreviewShimmer } from './ReceiptShimmers';
-import { useEditorRemoval, useReceiptNavigation } from './useReceiptNavigation';
+import { useEditorRemoval } from './useEditorRemoval';
+import { useReceiptNavigation } from './useReceiptNavigation';
 
 export function ReceiptPreviewScreen({
   route,

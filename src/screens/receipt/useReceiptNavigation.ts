@@ -1,9 +1,4 @@
-import {
-  CommonActions,
-  useNavigation,
-  useRoute,
-} from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import type { StackScreenProps } from '../../navigation/routes';
 
 type ReceiptScreenName = 'ReceiptEditor' | 'ReceiptPreview';
@@ -38,24 +33,4 @@ export function useReceiptNavigation(
   }
 
   return { isTargetPrevious, openTarget };
-}
-
-/** Once `isIssued`, removes the editor below the preview, so Back skips it. */
-export function useEditorRemoval(isIssued: boolean): void {
-  const navigation = useNavigation<Navigation>();
-  const previewKey = useRoute().key;
-
-  useEffect(() => {
-    const state = navigation.getState();
-    const previewIndex = state.routes.findIndex(
-      ({ key }) => key === previewKey,
-    );
-    const previousRoute = state.routes[previewIndex - 1];
-    if (isIssued && previousRoute?.name === 'ReceiptEditor') {
-      const routes = state.routes.filter(route => route !== previousRoute);
-      navigation.dispatch(
-        CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
-      );
-    }
-  }, [isIssued, navigation, previewKey]);
 }

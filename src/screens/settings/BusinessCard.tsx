@@ -5,11 +5,11 @@ import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { LogoTile } from '../../components/LogoTile';
 import { useBusinessProfile } from '../../hooks/profile/useBusinessProfile';
 import { useLogoImage } from '../../hooks/profile/useLogoImage';
 import { useSession } from '../../hooks/session/useSession';
 import { spacing } from '../../styles/metrics';
-import { LogoTile } from '../profile/LogoTile';
 
 export function BusinessCard({ onPress }: { onPress(): void }): ReactNode {
   const { t } = useTranslation();

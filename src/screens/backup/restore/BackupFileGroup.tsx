@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { LogoTile } from '../../../components/LogoTile';
 import type { RestorePreview } from '../../../domain/backup/backup';
 import { spacing } from '../../../styles/metrics';
-import { LogoTile } from '../../profile/LogoTile';
 import { SummaryGroup } from '../SummaryGroup';
 import { useInstantFormat } from '../useInstantFormat';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AxisText } from '../../../components/AxisText';
 import { abbreviateAmount } from '../../../domain/figures/chartAxis';
 import { useLocale } from '../../../hooks/locale/useLocale';
 import { textVariants } from '../../../styles/typography';
-import { AxisText } from './AxisText';
 import { AXIS_WIDTH, PLOT_HEIGHT } from './chartMetrics';
 
 const LABEL_HEIGHT = textVariants.caption.lineHeight;

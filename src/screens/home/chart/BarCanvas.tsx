@@ -7,13 +7,13 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { ENTRY_TYPE_STYLES } from '../../../components/entryTypeStyles';
 import type { EntryType } from '../../../domain/entry';
 import type { ChartBucket } from '../../../domain/figures/chartBuckets';
 import { calculateFraction } from '../../../domain/figures/ratios';
 import { getTypeTotal } from '../../../domain/totals';
 import { MOTION_DURATION_MS } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/ThemeContext';
-import { ENTRY_TYPE_STYLES } from '../entryTypeStyles';
 import { PLOT_HEIGHT } from './chartMetrics';
 
 const GRID_LINE_OFFSETS = [0, PLOT_HEIGHT / 2, PLOT_HEIGHT - 1];

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
+import { AxisText } from '../../../components/AxisText';
 import {
   getBucketLabels,
   getParentLabels,
@@ -15,7 +16,6 @@ import { useLocale } from '../../../hooks/locale/useLocale';
 import { useMoney } from '../../../hooks/locale/useMoney';
 import { spacing } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/ThemeContext';
-import { AxisText } from './AxisText';
 import { PLOT_HEIGHT, type PlotLayout } from './chartMetrics';
 import { useBucketTitleFormat } from './useBucketTitleFormat';
 

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
+import { ENTRY_TYPE_STYLES } from '../../../components/entryTypeStyles';
 import { Icon } from '../../../components/Icon';
+import { SplitRow } from '../../../components/layout/SplitRow';
 import { ENTRY_TYPES } from '../../../domain/entry';
 import type {
   BucketUnit,
@@ -12,9 +14,7 @@ import type {
 import { getTypeTotal } from '../../../domain/totals';
 import { useMoney } from '../../../hooks/locale/useMoney';
 import { spacing } from '../../../styles/metrics';
-import { ENTRY_TYPE_STYLES } from '../entryTypeStyles';
-import { SplitRow } from '../SplitRow';
-import { useOpenActivity } from '../useOpenActivity';
+import { useOpenActivity } from '../../activity/useOpenActivity';
 import { useBucketTitleFormat } from './useBucketTitleFormat';
 
 interface BucketSummaryProps {

@@ -1,6 +1,5 @@
 export const PLOT_HEIGHT = 116;
 export const AXIS_WIDTH = 38;
-export const AXIS_FONT_SIZE = 12;
 
 const MAX_FITTED_BUCKET_COUNT = 12;
 /** The half bucket at the edge shows that the chart scrolls. */

@@ -1,9 +1,9 @@
-import { isSameYear } from '../../../domain/dateFormat';
 import type { BucketUnit } from '../../../domain/figures/chartBuckets';
 import {
   type DateRange,
   getMonthRange,
   isSameRange,
+  isSameYear,
 } from '../../../domain/localDate';
 import { useCompactRangeFormat } from '../../../hooks/figures/useCompactRangeFormat';
 import { useCalendar } from '../../../hooks/locale/useCalendar';

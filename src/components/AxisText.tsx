@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { AXIS_FONT_SIZE } from './chartMetrics';
+import { AppText } from './AppText';
 
 interface AxisTextProps {
   isSelected?: boolean;
@@ -23,5 +22,5 @@ export function AxisText({ isSelected, children }: AxisTextProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { fontSize: AXIS_FONT_SIZE },
+  text: { fontSize: 12 },
 });

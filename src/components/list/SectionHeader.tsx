@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { SectionLabel } from '../../components/list/SectionLabel';
 import { spacing } from '../../styles/metrics';
+import { AppText } from '../AppText';
+import { SectionLabel } from './SectionLabel';
 
 export interface SectionHeaderProps {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
-import type { IconName } from '../../components/Icon';
-import { IconBadge } from '../../components/IconBadge';
-import { createThemedStyles } from '../../styles/ThemeContext';
-import { LIGHT_THEME } from '../../styles/themes';
+import { createThemedStyles } from '../styles/ThemeContext';
+import { LIGHT_THEME } from '../styles/themes';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
 
 interface LogoTileProps {
   uri: string | undefined;

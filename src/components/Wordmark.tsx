@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppMark } from '../../components/AppMark';
-import { AppText } from '../../components/AppText';
-import { spacing } from '../../styles/metrics';
+import { spacing } from '../styles/metrics';
+import { AppMark } from './AppMark';
+import { AppText } from './AppText';
 
 export function Wordmark(): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function Wordmark(): ReactNode {
       style={styles.wordmark}>
       <AppMark size={34} />
       <AppText variant="title" allowFontScaling={false}>
-        {t('auth.wordmark')}
+        {t('shared.wordmark')}
       </AppText>
     </View>
   );

@@ -5,14 +5,14 @@ import {
 } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { RowsShimmer } from '../../components/list/RowsShimmer';
-import { LoadError } from '../../components/LoadError';
-import { Shimmer } from '../../components/Shimmer';
 import type { PagedRows } from '../../hooks/activity/usePagedRows';
 import { spacing } from '../../styles/metrics';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { LoadError } from '../LoadError';
+import { Shimmer } from '../Shimmer';
 import { CardSegment } from './CardSegment';
+import { RowsShimmer } from './RowsShimmer';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
 
 /** Anchoring would keep a new first row hidden above the visible ones. */

@@ -1,8 +1,8 @@
 import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { useTheme } from '../../styles/ThemeContext';
-import { GRADIENT_LOCATIONS } from '../../styles/themes';
+import { useTheme } from '../styles/ThemeContext';
+import { GRADIENT_LOCATIONS } from '../styles/themes';
 
 const OPACITIES = {
   strong: { light: 0.55, dark: 1 },

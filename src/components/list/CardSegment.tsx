@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Divider } from '../../components/list/Divider';
 import { radius, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/ThemeContext';
+import { Divider } from './Divider';
 
 interface CardSegmentProps {
   isFirst: boolean;

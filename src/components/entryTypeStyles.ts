@@ -1,6 +1,6 @@
-import type { IconName } from '../../components/Icon';
-import type { EntryType } from '../../domain/entry';
-import type { ColorName } from '../../styles/themes';
+import type { EntryType } from '../domain/entry';
+import type { ColorName } from '../styles/themes';
+import type { IconName } from './Icon';
 
 interface EntryTypeStyle {
   fill: ColorName;

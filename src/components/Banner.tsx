@@ -11,7 +11,7 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { useAnnouncement } from './useAnnouncement';
 
-type BannerTone = 'info' | 'success' | 'warning' | 'danger';
+export type BannerTone = 'info' | 'success' | 'warning' | 'danger';
 
 const TONES: Record<
   BannerTone,

@@ -4,12 +4,14 @@ import type { IconName } from './Icon';
 
 interface EntryTypeStyle {
   fill: ColorName;
+  amountColor: ColorName;
   badge: { icon: IconName; color: ColorName; backgroundColor: ColorName };
 }
 
 export const ENTRY_TYPE_STYLES: Record<EntryType, EntryTypeStyle> = {
   in: {
     fill: 'moneyInFill',
+    amountColor: 'moneyInText',
     badge: {
       icon: 'arrow-down',
       color: 'moneyInText',
@@ -18,6 +20,7 @@ export const ENTRY_TYPE_STYLES: Record<EntryType, EntryTypeStyle> = {
   },
   out: {
     fill: 'moneyOutFill',
+    amountColor: 'textPrimary',
     badge: {
       icon: 'arrow-up',
       color: 'dangerText',

@@ -1,4 +1,8 @@
-import type { BusinessProfile, Logo } from '../domain/businessProfile';
+import {
+  type BusinessProfile,
+  getLogoDataUri,
+  type Logo,
+} from '../domain/businessProfile';
 import { cleanSingleLineText } from '../domain/userText';
 
 /** Bounds the header's height. Further lines are joined to the last one. */
@@ -45,17 +49,14 @@ function splitAddress(addressText: string): string[] {
   return [...lines.slice(0, lastIndex), lines.slice(lastIndex).join(', ')];
 }
 
-function createLogoViewModel({
-  pngBase64,
-  width,
-  height,
-}: Logo): LogoViewModel {
+function createLogoViewModel(logo: Logo): LogoViewModel {
+  const { width, height } = logo;
   const isWide = width / height >= WIDE_LOGO_ASPECT_RATIO;
   const box = isWide ? WIDE_LOGO_BOX : COMPACT_LOGO_BOX;
   const scale = Math.min(box.width / width, box.height / height);
   return {
     // The PDF renderer on iOS cannot load a local file.
-    dataUri: `data:image/png;base64,${pngBase64}`,
+    dataUri: getLogoDataUri(logo),
     width: Math.max(1, Math.round(width * scale)),
     height: Math.max(1, Math.round(height * scale)),
     position: isWide ? 'above' : 'beside',

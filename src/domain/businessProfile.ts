@@ -20,3 +20,7 @@ export interface BusinessProfile {
   addressText: string | null;
   logoId: string | null;
 }
+
+export function getLogoDataUri({ pngBase64 }: Logo): string {
+  return `data:image/png;base64,${pngBase64}`;
+}

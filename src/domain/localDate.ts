@@ -22,6 +22,8 @@ export interface DateRange {
 /** 0 is Sunday, as in `Date.getDay`. */
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
+export const DAYS_PER_WEEK = 7;
+
 /** The dates that an entry may have. */
 export const SUPPORTED_DATE_RANGE: DateRange = {
   start: '1970-01-01',
@@ -47,6 +49,12 @@ export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
 
 export function countDays({ start, end }: DateRange): number {
   return differenceInCalendarDays(toLocalNoon(end), toLocalNoon(start)) + 1;
+}
+
+export function listDates(range: DateRange): LocalDate[] {
+  return Array.from({ length: countDays(range) }, (_, offset) =>
+    addDaysToDate(range.start, offset),
+  );
 }
 
 export function getEarlierDate(left: LocalDate, right: LocalDate): LocalDate {
@@ -80,6 +88,11 @@ export function getWeekday(date: LocalDate): Weekday {
 /** Returns `YYYY-MM`. */
 export function getMonthKey(date: LocalDate): string {
   return date.slice(0, 7);
+}
+
+/** Returns `YYYY-MM-DD/YYYY-MM-DD`. */
+export function getRangeKey({ start, end }: DateRange): string {
+  return `${start}/${end}`;
 }
 
 export function getWeekRange(

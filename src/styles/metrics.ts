@@ -19,6 +19,7 @@ export const radius = {
 } as const;
 
 export const minHeight = {
+  titleHeader: 60,
   button: 54,
   field: 52,
   row: 56,

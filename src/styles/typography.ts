@@ -11,6 +11,7 @@ export type FontWeight = keyof typeof fontFamily;
 export const textVariants = {
   amountInput: { fontSize: 48, lineHeight: 56, fontFamily: fontFamily.bold },
   display: { fontSize: 40, lineHeight: 48, fontFamily: fontFamily.bold },
+  largeTitle: { fontSize: 32, lineHeight: 38, fontFamily: fontFamily.bold },
   title: { fontSize: 28, lineHeight: 34, fontFamily: fontFamily.bold },
   heading: { fontSize: 20, lineHeight: 26, fontFamily: fontFamily.bold },
   body: { fontSize: 16, lineHeight: 22, fontFamily: fontFamily.regular },

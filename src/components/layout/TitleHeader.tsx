@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BAR_MAX_FONT_SCALE, spacing } from '../../styles/metrics';
+import { BAR_MAX_FONT_SCALE, minHeight, spacing } from '../../styles/metrics';
 import { AppText } from '../AppText';
 
 interface TitleHeaderProps {
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 60,
+    minHeight: minHeight.titleHeader,
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.gutter,
   },

@@ -13,10 +13,8 @@ import { LoadError } from '../LoadError';
 import { Shimmer } from '../Shimmer';
 import { CardSegment } from './CardSegment';
 import { RowsShimmer } from './RowsShimmer';
+import { NO_SCROLL_ANCHORING } from './scrollAnchoring';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
-
-/** Anchoring would keep a new first row hidden above the visible ones. */
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface PagedCardListProps<Row> {
   ref?: Ref<FlashListRef<Row>>;

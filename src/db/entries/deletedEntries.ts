@@ -7,10 +7,7 @@ import type { PageRequest } from '../../domain/activity/pageRequest';
 import { deleteUnusedLogos } from '../profile/logos';
 import type { JournalDatabase } from '../schema';
 import { runInTransaction } from '../transaction';
-import { ENTRY_COLUMNS, IS_NOT_DELETED } from './expressions';
-
-/** SQLite uses the partial indexes only for this exact, literal condition. */
-const IS_DELETED = sql<SqlBool>`entry.deleted = 1`;
+import { ENTRY_COLUMNS, IS_DELETED, IS_NOT_DELETED } from './expressions';
 
 /** Returns one page of the deleted entries, most recently deleted first. */
 export function listDeletedEntries(
@@ -52,7 +49,7 @@ export async function countDeletedEntries(
 ): Promise<number> {
   const { entryCount } = await database
     .selectFrom('entry')
-    .select(sql<number>`count(*)`.as('entryCount'))
+    .select(({ fn }) => fn.countAll<number>().as('entryCount'))
     .where(toCondition(filter))
     .executeTakeFirstOrThrow();
   return entryCount;

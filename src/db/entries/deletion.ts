@@ -16,7 +16,7 @@ export async function countReceipts(
 ): Promise<number> {
   const { receiptCount } = await database
     .selectFrom('receipt')
-    .select(sql<number>`count(*)`.as('receiptCount'))
+    .select(({ fn }) => fn.countAll<number>().as('receiptCount'))
     .where(isAnyOf('receipt.entry_id', entryIds))
     .executeTakeFirstOrThrow();
   return receiptCount;

@@ -3,8 +3,9 @@ import type { EntryType } from '../../domain/entry';
 import type { DateRange } from '../../domain/localDate';
 import type { Totals } from '../../domain/totals';
 
-/** SQLite uses the partial indexes only for this exact, literal condition. */
+/** SQLite uses the partial indexes only for these exact, literal conditions. */
 export const IS_NOT_DELETED = sql<SqlBool>`entry.deleted = 0`;
+export const IS_DELETED = sql<SqlBool>`entry.deleted = 1`;
 
 /** The select list that yields an `Entry`. */
 export const ENTRY_COLUMNS = [

@@ -1,5 +1,5 @@
 import type { StoredTotals } from '../../domain/figures/overview';
-import type { DateRange } from '../../domain/localDate';
+import { type DateRange, getRangeKey } from '../../domain/localDate';
 import { calculateProfit } from '../../domain/totals';
 import type { JournalDatabase } from '../schema';
 
@@ -11,7 +11,7 @@ export async function storeTotals(
   await database
     .replaceInto('period_totals')
     .values({
-      period_key: getPeriodKey(range),
+      period_key: getRangeKey(range),
       in_minor: String(totals.inMinor),
       out_minor: String(totals.outMinor),
       profit_minor: String(calculateProfit(totals)),
@@ -28,7 +28,7 @@ export async function markTotalsStale(
   await database
     .updateTable('period_totals')
     .set({ stale: 1 })
-    .where('period_key', '=', getPeriodKey(range))
+    .where('period_key', '=', getRangeKey(range))
     .execute();
 }
 
@@ -40,7 +40,7 @@ export async function getStoredTotals(
   const row = await database
     .selectFrom('period_totals')
     .select(['in_minor', 'out_minor', 'computed_at'])
-    .where('period_key', '=', getPeriodKey(range))
+    .where('period_key', '=', getRangeKey(range))
     .executeTakeFirst();
   if (!row) {
     return null;
@@ -50,8 +50,4 @@ export async function getStoredTotals(
     outMinor: BigInt(row.out_minor),
     computedAt: new Date(row.computed_at),
   };
-}
-
-function getPeriodKey({ start, end }: DateRange): string {
-  return `${start}/${end}`;
 }

@@ -1,4 +1,4 @@
-import type { EntryType } from '../../domain/entry';
+import { ENTRY_TYPES, type EntryType } from '../../domain/entry';
 import type { FormatMoney } from '../../domain/moneyFormat';
 import type { TitleGroup } from '../../domain/totals';
 import { i18n } from '../../i18n/i18n';
@@ -14,9 +14,7 @@ export function createTopGroupTables(
   topGroups: Record<EntryType, TitleGroup[]>,
   { formatMoney, contentWidth }: StatementLayout,
 ): Block {
-  const types = (['in', 'out'] as const).filter(
-    type => topGroups[type].length > 0,
-  );
+  const types = ENTRY_TYPES.filter(type => topGroups[type].length > 0);
   const width = (contentWidth + TABLE_GAP) / types.length - TABLE_GAP;
   const tables = types.map(type =>
     createGroupTable(type, topGroups[type], width, formatMoney),

@@ -1,4 +1,4 @@
-import type { EntryType } from '../entry';
+import { ENTRY_TYPES, type EntryType } from '../entry';
 import { isAmountNumeric } from './amountCell';
 import type { RowAmount, SheetRow } from './sheetRow';
 import { normalizeLabel, TYPE_LABELS } from './vocabulary';
@@ -46,9 +46,7 @@ function getStatedType(
     return role === 'moneyIn' ? 'in' : 'out';
   }
   const label = normalizeLabel(typeLabel);
-  return (['in', 'out'] as const).find(type =>
-    TYPE_LABELS[type].includes(label),
-  );
+  return ENTRY_TYPES.find(type => TYPE_LABELS[type].includes(label));
 }
 
 export function getGroupKey(row: SheetRow, amount: RowAmount): string {

@@ -3,17 +3,18 @@ import {
   addDaysToDate,
   countDays,
   type DateRange,
+  DAYS_PER_WEEK,
   getEarlierDate,
   getLaterDate,
   getWeekday,
   getWeekRange,
+  listDates,
   type LocalDate,
   type Weekday,
 } from '../localDate';
 import type { Calendar } from '../periods';
 import { type DailyTotals, sumTotals } from '../totals';
 
-const DAYS_PER_WEEK = 7;
 const MAX_SERIES_DAYS = 31;
 const MIN_WEEKDAY_SAMPLE_DAYS = 28;
 /** The minimum sample size of the peak weekday, which excludes one outlier. */
@@ -118,10 +119,4 @@ function listDatesAround(date: LocalDate, bounds: DateRange): LocalDate[] {
   const start = getLaterDate(preferredStart, bounds.start);
   const end = getEarlierDate(addDaysToDate(start, lastOffset), bounds.end);
   return listDates({ start, end });
-}
-
-function listDates(range: DateRange): LocalDate[] {
-  return Array.from({ length: countDays(range) }, (_, offset) =>
-    addDaysToDate(range.start, offset),
-  );
 }

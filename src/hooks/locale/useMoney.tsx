@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import type { AmountFormat } from '../../domain/amountInput';
 import { type Currency, getCurrency } from '../../domain/currencies';
+import { type EntryFields, getSignedAmount } from '../../domain/entry';
 import {
   createMoneyFormatter,
   type FormatMoney,
@@ -13,6 +14,8 @@ interface Money {
   currency: Currency;
   amountFormat: AmountFormat;
   formatMoney: FormatMoney;
+  /** With `+` for money in and `−` for money out. */
+  formatEntryAmount(entry: Pick<EntryFields, 'type' | 'amountMinor'>): string;
 }
 
 const [MoneyContext, useMoney] = createRequiredContext<Money>('MoneyContext');
@@ -32,13 +35,16 @@ export function MoneyProvider({
   const locale = useLocale();
   const money = useMemo((): Money => {
     const currency = getCurrency(currencyCode ?? locale.regionCurrencyCode);
+    const formatMoney = createMoneyFormatter(locale.languageTag, currency.code);
     return {
       currency,
       amountFormat: {
         decimalSeparator: locale.decimalSeparator,
         fractionDigitCount: currency.fractionDigitCount,
       },
-      formatMoney: createMoneyFormatter(locale.languageTag, currency.code),
+      formatMoney,
+      formatEntryAmount: entry =>
+        formatMoney(getSignedAmount(entry), { showPlusSign: true }),
     };
   }, [currencyCode, locale]);
   return <MoneyContext value={money}>{children}</MoneyContext>;

@@ -1,18 +1,13 @@
 export const activity = {
   title: 'Activity',
   newReceipt: 'New receipt',
-  exportStatement: 'Export a statement',
   search: 'Search titles and notes',
   filters: {
     allTypes: 'All',
     dates: 'Dates',
     remove: 'Remove filter: {{filterName}}',
   },
-  summary: {
-    entryCount_one: '1 entry',
-    entryCount_other: '{{countText}} entries',
-    failed: "Couldn't add these up",
-  },
+  summaryFailed: "Couldn't add these up",
   draft: 'Draft',
   receiptButton: {
     none: 'Send receipt for {{title}}',

@@ -1,8 +1,6 @@
 export const backup = {
   title: 'Back up and restore',
   backUpNow: 'Back up now',
-  entryCount_one: '1 entry',
-  entryCount_other: '{{countText}} entries',
   receiptCount_one: '1 receipt',
   receiptCount_other: '{{countText}} receipts',
   instant: '{{date}} at {{time}}',
@@ -32,8 +30,6 @@ export const backup = {
   restore: {
     title: 'Restore a backup',
     subtitle: 'Replace this journal with a backup file',
-    choose: 'Choose a file',
-    chooseAnother: 'Choose another file',
   },
   pick: {
     title: 'Bring your journal back',

@@ -2,8 +2,6 @@ export const csv = {
   title: 'Spreadsheet (CSV)',
   intro:
     'Take your entries to Excel, Numbers or Google Sheets, or bring in a sheet that you already keep. Both work offline.',
-  entryCount_one: '1 entry',
-  entryCount_other: '{{countText}} entries',
   continue: 'Continue',
   line: 'Line {{lineNumber}}',
   export: {
@@ -33,8 +31,6 @@ export const csv = {
   pick: {
     title: 'Bring in your sheet',
     message: 'Nothing is added until you check it.',
-    choose: 'Choose a file',
-    chooseAnother: 'Choose another file',
     tipsTitle: 'What you need',
     tips: {
       format: {

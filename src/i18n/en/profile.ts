@@ -6,7 +6,6 @@ export const profile = {
       "Your journal is kept on your phone, and this phone doesn't have it yet. Restore it from a backup, or start a new one.",
     finish: 'Finish setup',
     restore: 'Restore from a backup',
-    signOut: 'Sign out',
     signedInAs: 'Signed in as {{email}}',
   },
   title: 'Business profile',

@@ -66,7 +66,6 @@ export const receipt = {
     sharePdf: 'Share as PDF',
     quotaLeft: '{{remainingCount}} of {{limit}} free receipts left this month',
     quotaUsed: 'No free receipts left this month',
-    goPro: 'Go Pro',
     shareFailed:
       "Couldn't share the receipt. Trying again won't use up another one.",
   },

@@ -1,7 +1,6 @@
 export const settings = {
   title: 'Settings',
   records: 'Your records',
-  spreadsheet: 'Spreadsheet (CSV)',
   app: 'App',
   appearance: {
     title: 'Appearance',
@@ -9,8 +8,6 @@ export const settings = {
     light: 'Light',
     dark: 'Dark',
   },
-  feedback: 'Send feedback',
-  account: 'Account',
   accountDetails: 'E-mail and password',
   about: {
     title: 'About',

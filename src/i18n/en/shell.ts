@@ -17,6 +17,5 @@ export const shell = {
       message:
         'It was saved by a newer version of the app. Nothing has been changed or deleted.',
     },
-    signOut: 'Sign out',
   },
 } as const;

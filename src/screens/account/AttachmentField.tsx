@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FieldMessage } from '../../components/form/FieldMessage';
 import { IconButton } from '../../components/IconButton';
 import { LinkRow } from '../../components/list/LinkRow';
 import { RowGroup } from '../../components/list/RowGroup';
+import { Spinner } from '../../components/Spinner';
 import type { FeedbackAttachment } from '../../hooks/account/useFeedbackAttachment';
 import { radius, spacing } from '../../styles/metrics';
-import { createThemedStyles, useTheme } from '../../styles/ThemeContext';
+import { createThemedStyles } from '../../styles/ThemeContext';
 
 export function AttachmentField({
   attachment,
@@ -17,7 +18,6 @@ export function AttachmentField({
   attachment: FeedbackAttachment;
 }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
 
   if (attachment.image) {
@@ -47,12 +47,7 @@ export function AttachmentField({
           title={t('account.feedback.addPicture')}
           subtitle={t('account.feedback.addPictureHint')}
           onPress={attachment.pickImage}>
-          {attachment.isPicking && (
-            <ActivityIndicator
-              aria-label={t('shared.loading')}
-              color={colors.textSecondary}
-            />
-          )}
+          {attachment.isPicking && <Spinner />}
         </LinkRow>
       </RowGroup>
       {attachment.hasPickFailed && (

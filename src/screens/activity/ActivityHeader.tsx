@@ -27,7 +27,7 @@ export function ActivityHeader({ range }: ActivityHeaderProps): ReactNode {
     <TitleHeader title={t('activity.title')}>
       <IconButton
         icon="file-lines"
-        label={t('activity.exportStatement')}
+        label={t('statement.title')}
         size={minHeight.chip}
         onPress={() => openStatement(range)}
       />

@@ -9,8 +9,9 @@ import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { CheckIndicator } from '../../components/CheckIndicator';
+import { ENTRY_TYPE_STYLES } from '../../components/entryTypeStyles';
 import { FittedText } from '../../components/FittedText';
-import { type Entry, getSignedAmount } from '../../domain/entry';
+import type { Entry } from '../../domain/entry';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { spacing } from '../../styles/metrics';
 
@@ -51,9 +52,9 @@ export function EntryRow({
   accessibilityActions = [],
   onPress,
 }: EntryRowProps): ReactNode {
-  const { formatMoney } = useMoney();
-  const amount = formatMoney(getSignedAmount(entry), { showPlusSign: true });
-  const amountColor = entry.type === 'in' ? 'moneyInText' : 'textPrimary';
+  const { formatEntryAmount } = useMoney();
+  const amount = formatEntryAmount(entry);
+  const amountColor = ENTRY_TYPE_STYLES[entry.type].amountColor;
   const isAmountInline = useIsAmountInline(amount);
   const actions: RowAction[] = [
     { name: 'activate', onActivate: onPress },

@@ -45,7 +45,7 @@ export function FilterSummary({
     return (
       <Banner
         tone="warning"
-        message={t('activity.summary.failed')}
+        message={t('activity.summaryFailed')}
         action={{ label: t('shared.retry'), onPress: query.refetch }}
       />
     );
@@ -54,7 +54,7 @@ export function FilterSummary({
   return (
     <View accessible aria-live="polite" style={styles.summary}>
       <AppText variant="label" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-        {t('activity.summary.entryCount', getCountOptions(totals.entryCount))}
+        {t('shared.entryCount', getCountOptions(totals.entryCount))}
       </AppText>
       <AppText
         weight="bold"

@@ -10,7 +10,7 @@ import type { EntryFilter } from '../../domain/entry';
 import { useEntryIdLookup } from '../../hooks/activity/useActivityQueries';
 import { useLocale } from '../../hooks/locale/useLocale';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { BAR_MAX_FONT_SCALE, spacing } from '../../styles/metrics';
+import { BAR_MAX_FONT_SCALE, minHeight, spacing } from '../../styles/metrics';
 import type { EntrySelection } from './useEntrySelection';
 
 interface SelectionHeaderProps {
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     // The height of `TitleHeader`, so that the list does not move.
-    minHeight: 60,
+    minHeight: minHeight.titleHeader,
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,
   },

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/overlay/ConfirmationProvider';
+import { RETENTION_DAY_COUNT } from '../../domain/activity/deletedEntry';
 import { useEntryDeletion } from '../../hooks/entries/useEntryDeletion';
 import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useSnackbar } from '../../hooks/useSnackbar';
@@ -25,7 +26,7 @@ export function useConfirmedDeletion(): (
       title: t('deletion.title', getCountOptions(entryCount)),
       message: t(
         receiptCount > 0 ? 'deletion.messageWithReceipts' : 'deletion.message',
-        { count: entryCount },
+        { count: entryCount, dayCount: RETENTION_DAY_COUNT },
       ),
       confirmLabel: t('shared.delete'),
       isDestructive: true,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, View } from 'react-native';
 import { AppText, type AppTextProps } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
+import { ENTRY_TYPE_STYLES } from '../../components/entryTypeStyles';
 import { GradientIcon } from '../../components/GradientIcon';
 import { getSmallestUnitMinor } from '../../domain/currencies';
 import type { EntryType } from '../../domain/entry';
@@ -72,7 +73,7 @@ function EntryCard({ type, amountMinor }: EntryCardProps): ReactNode {
       </View>
       <UnscaledText
         variant="bodyStrong"
-        color={type === 'in' ? 'moneyInText' : 'textPrimary'}>
+        color={ENTRY_TYPE_STYLES[type].amountColor}>
         {formatMoney(amountMinor, { showPlusSign: true })}
       </UnscaledText>
     </View>

@@ -1,12 +1,9 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
+import { Banner, type BannerTone } from '../../components/Banner';
 import type { RetryableNotice } from '../../hooks/session/useSignOutNotice';
 
-const NOTICE_TONES: Record<
-  RetryableNotice['reason'],
-  ComponentProps<typeof Banner>['tone']
-> = {
+const NOTICE_TONES: Record<RetryableNotice['reason'], BannerTone> = {
   unauthorized: 'info',
   password_changed: 'info',
   password_reset: 'info',

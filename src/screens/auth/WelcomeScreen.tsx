@@ -46,7 +46,7 @@ export function WelcomeScreen({
       <View style={styles.text}>
         <AppText
           role="heading"
-          variant="title"
+          variant="largeTitle"
           align="center"
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           style={styles.title}>
@@ -63,5 +63,5 @@ export function WelcomeScreen({
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.gutter },
   text: { gap: spacing.sm },
-  title: { alignSelf: 'center', maxWidth: 300, fontSize: 32, lineHeight: 38 },
+  title: { alignSelf: 'center', maxWidth: 300 },
 });

@@ -26,7 +26,7 @@ export function SummaryGroup({
       {children}
       <Row
         icon="list-ul"
-        title={t('backup.entryCount', getCountOptions(entryCount))}
+        title={t('shared.entryCount', getCountOptions(entryCount))}
         subtitle={dateSpan ? formatRange(dateSpan) : undefined}
       />
       <Row

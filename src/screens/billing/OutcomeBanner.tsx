@@ -1,9 +1,7 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
+import { Banner, type BannerTone } from '../../components/Banner';
 import type { ActivationOutcome } from '../../hooks/billing/useProActivation';
-
-type BannerTone = ComponentProps<typeof Banner>['tone'];
 
 const TONES: Record<ActivationOutcome, BannerTone> = {
   activated: 'success',

@@ -56,9 +56,8 @@ export function PaywallHeader({
       </View>
       <AppText
         role="heading"
-        variant="title"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={styles.title}>
+        variant="largeTitle"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
         {t(`billing.paywall.${reason}.title`)}
       </AppText>
       <AppText>
@@ -95,5 +94,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.onFill,
   },
-  title: { fontSize: 32, lineHeight: 38 },
 }));

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -8,6 +7,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Totals } from '../../domain/totals';
 import { useLastImport } from '../../hooks/csv/useLastImport';
 import { useCountOptions } from '../../hooks/locale/useCountOptions';
+import { useOpenActivity } from '../activity/useOpenActivity';
 import { type StepProps, StepScreen } from './StepScreen';
 import { useConfirmedImportUndo } from './useConfirmedImportUndo';
 
@@ -17,20 +17,12 @@ interface DoneStepProps extends StepProps {
 
 export function DoneStep({ csvImport, totals }: DoneStepProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openActivity = useOpenActivity();
   const getCountOptions = useCountOptions();
   const { data: lastImport } = useLastImport();
   const { isUndoing, undoImport } = useConfirmedImportUndo();
   const title = t('csv.done.title', getCountOptions(totals.entryCount));
   useAnnouncement(title);
-
-  function openActivity(): void {
-    navigation.navigate(
-      'Tabs',
-      { screen: 'Activity', params: { filter: {} } },
-      { pop: true },
-    );
-  }
 
   async function undoAndRestart(): Promise<void> {
     if (lastImport && (await undoImport(lastImport))) {
@@ -40,7 +32,10 @@ export function DoneStep({ csvImport, totals }: DoneStepProps): ReactNode {
 
   const actions = (
     <>
-      <Button label={t('csv.done.openActivity')} onPress={openActivity} />
+      <Button
+        label={t('csv.done.openActivity')}
+        onPress={() => openActivity({})}
+      />
       <Button
         variant="text"
         icon="rotate-left"

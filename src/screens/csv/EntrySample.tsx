@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
+import { ENTRY_TYPE_STYLES } from '../../components/entryTypeStyles';
 import { RowGroup } from '../../components/list/RowGroup';
-import { type EntryFields, getSignedAmount } from '../../domain/entry';
+import type { EntryFields } from '../../domain/entry';
 import { useLocale } from '../../hooks/locale/useLocale';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { spacing } from '../../styles/metrics';
@@ -36,7 +37,7 @@ export function EntrySample({ entries }: EntrySampleProps): ReactNode {
 
 function SampleRow({ entry }: { entry: EntryFields }): ReactNode {
   const { formatDate } = useLocale();
-  const { formatMoney } = useMoney();
+  const { formatEntryAmount } = useMoney();
   const details = [formatDate(entry.date, 'monthDayYear'), entry.note]
     .filter(Boolean)
     .join(' · ');
@@ -54,9 +55,9 @@ function SampleRow({ entry }: { entry: EntryFields }): ReactNode {
         </View>
         <AppText
           variant="bodyStrong"
-          color={entry.type === 'in' ? 'moneyInText' : 'textPrimary'}
+          color={ENTRY_TYPE_STYLES[entry.type].amountColor}
           style={styles.amount}>
-          {formatMoney(getSignedAmount(entry), { showPlusSign: true })}
+          {formatEntryAmount(entry)}
         </AppText>
       </View>
     </View>

@@ -1,20 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { LinkRow } from '../../components/list/LinkRow';
 import { Row } from '../../components/list/Row';
 import { RowGroup } from '../../components/list/RowGroup';
 import { LoadError } from '../../components/LoadError';
+import { Spinner } from '../../components/Spinner';
 import { toLocalDate } from '../../domain/localDate';
 import { useLastImport } from '../../hooks/csv/useLastImport';
 import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useRelativeDateFormat } from '../../hooks/locale/useRelativeDateFormat';
-import { useTheme } from '../../styles/ThemeContext';
 import { useConfirmedImportUndo } from './useConfirmedImportUndo';
 
 export function LastImportGroup(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const getCountOptions = useCountOptions();
   const formatRelativeDate = useRelativeDateFormat('monthDay');
   const { data: lastImport, isError, refetch } = useLastImport();
@@ -28,7 +26,7 @@ export function LastImportGroup(): ReactNode {
   }
   const entryCount = lastImport.removableCount + lastImport.changedCount;
   const summary = [
-    t('csv.entryCount', getCountOptions(entryCount)),
+    t('shared.entryCount', getCountOptions(entryCount)),
     formatRelativeDate(toLocalDate(lastImport.importedAt)),
   ].join(' · ');
 
@@ -42,12 +40,7 @@ export function LastImportGroup(): ReactNode {
         icon="rotate-left"
         title={t('csv.undo.action')}
         onPress={() => undoImport(lastImport)}>
-        {isUndoing && (
-          <ActivityIndicator
-            aria-label={t('shared.loading')}
-            color={colors.textSecondary}
-          />
-        )}
+        {isUndoing && <Spinner />}
       </LinkRow>
     </RowGroup>
   );

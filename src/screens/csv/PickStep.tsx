@@ -21,7 +21,7 @@ export function PickStep({ csvImport }: StepProps): ReactNode {
       actions={
         <Button
           icon="folder-open"
-          label={t('csv.pick.choose')}
+          label={t('shared.chooseFile')}
           onPress={csvImport.pickFile}
         />
       }>

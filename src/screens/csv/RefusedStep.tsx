@@ -30,7 +30,7 @@ export function RefusedStep({
       actions={
         <Button
           icon="folder-open"
-          label={t('csv.pick.chooseAnother')}
+          label={t('shared.chooseAnotherFile')}
           onPress={csvImport.pickFile}
         />
       }>

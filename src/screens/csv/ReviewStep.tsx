@@ -39,7 +39,7 @@ export function ReviewStep({
 
   const actions = isEmpty ? (
     <Button
-      label={t('csv.pick.chooseAnother')}
+      label={t('shared.chooseAnotherFile')}
       onPress={() => csvImport.openStep({ kind: 'pick' })}
     />
   ) : (

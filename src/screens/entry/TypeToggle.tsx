@@ -3,16 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
+import { ENTRY_TYPE_STYLES } from '../../components/entryTypeStyles';
 import { useFormField } from '../../components/form/useFormField';
 import { Icon } from '../../components/Icon';
-import type { EntryType } from '../../domain/entry';
+import { ENTRY_TYPES, type EntryType } from '../../domain/entry';
 import { BAR_MAX_FONT_SCALE, radius, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/ThemeContext';
-
-const OPTIONS = [
-  { type: 'in', icon: 'arrow-down' },
-  { type: 'out', icon: 'arrow-up' },
-] as const;
 
 export function TypeToggle(): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +17,8 @@ export function TypeToggle(): ReactNode {
 
   return (
     <View role="radiogroup" aria-label={t('entry.type')} style={styles.track}>
-      {OPTIONS.map(({ type, icon }) => {
+      {ENTRY_TYPES.map(type => {
+        const { icon } = ENTRY_TYPE_STYLES[type].badge;
         const isSelected = type === value;
         const color = isSelected ? 'onFill' : 'textSecondary';
         const label = t(`shared.entryTypes.${type}`);

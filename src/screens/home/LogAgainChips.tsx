@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { ENTRY_TYPE_STYLES } from '../../components/entryTypeStyles';
 import { SectionLabel } from '../../components/list/SectionLabel';
-import { getSignedAmount, type RecentTitle } from '../../domain/entry';
+import type { RecentTitle } from '../../domain/entry';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { spacing } from '../../styles/metrics';
 
@@ -16,14 +17,12 @@ interface LogAgainChipsProps {
 
 export function LogAgainChips({ recentTitles }: LogAgainChipsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useMoney();
+  const { formatEntryAmount } = useMoney();
   const navigation = useNavigation();
 
   function renderChip(recentTitle: RecentTitle): ReactNode {
     const { type, title } = recentTitle;
-    const amount = formatMoney(getSignedAmount(recentTitle), {
-      showPlusSign: true,
-    });
+    const amount = formatEntryAmount(recentTitle);
     return (
       <Chip
         key={`${type}:${title}`}
@@ -34,7 +33,7 @@ export function LogAgainChips({ recentTitles }: LogAgainChipsProps): ReactNode {
         <AppText
           variant="label"
           weight="semiBold"
-          color={type === 'in' ? 'moneyInText' : 'textPrimary'}>
+          color={ENTRY_TYPE_STYLES[type].amountColor}>
           {amount}
         </AppText>
       </Chip>

@@ -11,6 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { SplitRow } from '../../components/layout/SplitRow';
 import { CardSegment } from '../../components/list/CardSegment';
 import { RowsShimmer } from '../../components/list/RowsShimmer';
+import { NO_SCROLL_ANCHORING } from '../../components/list/scrollAnchoring';
 import { LoadError } from '../../components/LoadError';
 import { StateMessage } from '../../components/StateMessage';
 import type { EntryType } from '../../domain/entry';
@@ -43,7 +44,7 @@ export function TitleGroupsScreen({
       <FlashList
         data={list.groups}
         keyExtractor={group => group.titleKey}
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -24,7 +24,7 @@ export function JournalErrorScreen({
       message={t(`shell.journalError.${cause}.message`)}>
       <Button label={t('shared.retry')} onPress={onRetry} />
       <Button
-        label={t('shell.journalError.signOut')}
+        label={t('account.signOut.label')}
         variant="text"
         onPress={signOut}
       />

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchField } from '../../components/form/SearchField';
 import { Divider } from '../../components/list/Divider';
 import { OptionRow } from '../../components/list/OptionRow';
+import { NO_SCROLL_ANCHORING } from '../../components/list/scrollAnchoring';
 import { StateMessage } from '../../components/StateMessage';
 import {
   getCurrency,
@@ -63,7 +64,7 @@ export function CurrencyList({
         }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />

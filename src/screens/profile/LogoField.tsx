@@ -7,6 +7,7 @@ import { FieldMessage } from '../../components/form/FieldMessage';
 import { IconButton } from '../../components/IconButton';
 import { LogoTile } from '../../components/LogoTile';
 import { Shimmer } from '../../components/Shimmer';
+import { getLogoDataUri } from '../../domain/businessProfile';
 import { useLogoImage } from '../../hooks/profile/useLogoImage';
 import type { LogoSelector } from '../../hooks/profile/useLogoSelection';
 import { radius, spacing } from '../../styles/metrics';
@@ -17,9 +18,7 @@ export function LogoField({ selector }: { selector: LogoSelector }): ReactNode {
   const { t } = useTranslation();
   const { logoId, newLogo, status, selectLogo, removeLogo } = selector;
   const { data: storedImage } = useLogoImage(newLogo ? null : logoId);
-  const uri = newLogo
-    ? `data:image/png;base64,${newLogo.pngBase64}`
-    : storedImage?.uri;
+  const uri = newLogo ? getLogoDataUri(newLogo) : storedImage?.uri;
   const action = logoId === null ? 'add' : 'replace';
   const isPending = status === 'pending';
 

@@ -62,7 +62,7 @@ export function SetupScreen({
               {t('profile.setup.signedInAs', { email: user.email })}
             </AppText>
             <Button
-              label={t('profile.setup.signOut')}
+              label={t('account.signOut.label')}
               variant="text"
               size="small"
               onPress={signOut}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ENTRY_TYPE_STYLES } from '../../components/entryTypeStyles';
 import { FittedText } from '../../components/FittedText';
 import { BottomSheet } from '../../components/overlay/BottomSheet';
 import type {
   DeletedEntry,
   DeletedEntryFilter,
 } from '../../domain/activity/deletedEntry';
-import { getSignedAmount } from '../../domain/entry';
 import { useDeletedEntryCount } from '../../hooks/activity/useDeletedEntries';
 import { useLocale } from '../../hooks/locale/useLocale';
 import { useMoney } from '../../hooks/locale/useMoney';
@@ -31,7 +31,7 @@ export function DeletedEntrySheet({
 }: DeletedEntrySheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatCount, formatDate } = useLocale();
-  const { formatMoney } = useMoney();
+  const { formatEntryAmount } = useMoney();
   const { id: entryId, deletionId } = entry;
   const entryFilter: DeletedEntryFilter = { kind: 'entry', entryId };
   const deletionFilter: DeletedEntryFilter = { kind: 'deletion', deletionId };
@@ -50,8 +50,8 @@ export function DeletedEntrySheet({
       <View>
         <FittedText
           variant="title"
-          color={entry.type === 'in' ? 'moneyInText' : 'textPrimary'}>
-          {formatMoney(getSignedAmount(entry), { showPlusSign: true })}
+          color={ENTRY_TYPE_STYLES[entry.type].amountColor}>
+          {formatEntryAmount(entry)}
         </FittedText>
         <AppText color="textSecondary">
           {formatDate(entry.date, 'monthDayYear')}

@@ -29,7 +29,7 @@ export function SettingsScreen({
         <BackupRow />
         <LinkRow
           icon="table"
-          title={t('settings.spreadsheet')}
+          title={t('csv.title')}
           onPress={() => navigation.navigate('Spreadsheet')}
         />
         <RecentlyDeletedRow />
@@ -39,7 +39,7 @@ export function SettingsScreen({
         <SecurityRow />
         <LinkRow
           icon="comment-dots"
-          title={t('settings.feedback')}
+          title={t('account.feedback.title')}
           onPress={() => navigation.navigate('Feedback')}
         />
         <LinkRow
@@ -51,7 +51,7 @@ export function SettingsScreen({
       <RowGroup>
         <LinkRow
           icon="user"
-          title={t('settings.account')}
+          title={t('account.title')}
           subtitle={t('settings.accountDetails')}
           onPress={() => navigation.navigate('Account')}
         />

@@ -6,7 +6,7 @@ import { FieldMessage } from '../../components/form/FieldMessage';
 import { PresetRangeFields } from '../../components/form/PresetRangeFields';
 import { BackHeader } from '../../components/layout/BackHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { getMonthRange } from '../../domain/localDate';
+import { getMonthRange, getRangeKey } from '../../domain/localDate';
 import {
   findStatementRefusal,
   MAX_STATEMENT_DAY_COUNT,
@@ -49,7 +49,7 @@ export function StatementExportScreen({
       actions={
         // The key cancels an export, and clears its error, if the dates change.
         <ExportActions
-          key={`${range.start}/${range.end}`}
+          key={getRangeKey(range)}
           range={range}
           entryCount={entryCount}
           isDisabled={refusal !== null || totalsQuery.isError}

@@ -17,6 +17,7 @@ import {
   MAX_BACKUP_MEGABYTES,
   type RestorePreview,
 } from '../../domain/backup/backup';
+import { getLogoDataUri } from '../../domain/businessProfile';
 import type { PickedDocument } from '../../services/documents';
 import type { JournalScope } from '../journal';
 import {
@@ -88,6 +89,5 @@ async function getLogoUri(
   if (!profile?.logoId) {
     return undefined;
   }
-  const { pngBase64 } = await getLogo(database, profile.logoId);
-  return `data:image/png;base64,${pngBase64}`;
+  return getLogoDataUri(await getLogo(database, profile.logoId));
 }

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { Spinner } from '../../../components/Spinner';
 import { StateMessage } from '../../../components/StateMessage';
-import { useTheme } from '../../../styles/ThemeContext';
 import { RestoreLayout } from './RestoreLayout';
 
 export function CheckingStep(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const title = t('backup.checking.title');
   return (
     <RestoreLayout isCentered announcement={title}>
@@ -16,11 +14,7 @@ export function CheckingStep(): ReactNode {
         title={title}
         message={t('backup.checking.message')}
       />
-      <ActivityIndicator
-        aria-label={t('shared.loading')}
-        size="large"
-        color={colors.primary}
-      />
+      <Spinner size="large" color="primary" />
     </RestoreLayout>
   );
 }

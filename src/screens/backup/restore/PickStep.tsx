@@ -23,7 +23,7 @@ export function PickStep({ onPick }: { onPick: PressHandler }): ReactNode {
       actions={
         <Button
           icon="folder-open"
-          label={t('backup.restore.choose')}
+          label={t('shared.chooseFile')}
           onPress={onPick}
         />
       }>

@@ -56,7 +56,7 @@ export function PreviewStep({
             <ReceiptNumberField minReceiptNumber={minReceiptNumber} />
             <Button
               variant="text"
-              label={t('backup.restore.chooseAnother')}
+              label={t('shared.chooseAnotherFile')}
               onPress={onPick}
             />
           </BusyContent>

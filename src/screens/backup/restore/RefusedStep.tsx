@@ -28,7 +28,7 @@ export function RefusedStep({
       </AppText>
       <Button
         icon="folder-open"
-        label={t('backup.restore.chooseAnother')}
+        label={t('shared.chooseAnotherFile')}
         onPress={onPick}
       />
     </>

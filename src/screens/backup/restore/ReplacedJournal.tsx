@@ -18,7 +18,7 @@ export function ReplacedJournal({
   const { t } = useTranslation();
   const getCountOptions = useCountOptions();
   const counts = [
-    t('backup.entryCount', getCountOptions(journal.entryCount)),
+    t('shared.entryCount', getCountOptions(journal.entryCount)),
     t('backup.receiptCount', getCountOptions(journal.receiptCount)),
   ];
   return (

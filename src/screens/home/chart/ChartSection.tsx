@@ -6,7 +6,7 @@ import {
   createChartSeries,
   findDefaultBucketIndex,
 } from '../../../domain/figures/chartBuckets';
-import type { DateRange } from '../../../domain/localDate';
+import { type DateRange, getRangeKey } from '../../../domain/localDate';
 import type { DailyTotals } from '../../../domain/totals';
 import { useCalendar } from '../../../hooks/locale/useCalendar';
 import { spacing } from '../../../styles/metrics';
@@ -22,7 +22,7 @@ interface ChartSectionProps {
 export function ChartSection(props: ChartSectionProps): ReactNode {
   const { t } = useTranslation();
   // A new range resets the selection, the scroll position and the animation.
-  const rangeKey = props.range.start + props.range.end;
+  const rangeKey = getRangeKey(props.range);
   return (
     <Section title={t('home.chart.title')}>
       <ChartCard key={rangeKey} {...props} />

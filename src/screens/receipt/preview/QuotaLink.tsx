@@ -41,7 +41,7 @@ export function QuotaLink(): ReactNode {
           variant="caption"
           weight="semiBold"
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-          {t('receipt.preview.goPro')}
+          {t('billing.goPro')}
         </AppText>
       </AppText>
     </AppPressable>

@@ -7,7 +7,7 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 
 interface LogoTileProps {
-  uri: string | undefined;
+  uri: string | null;
   size: number;
   fallbackIcon: IconName;
 }
@@ -19,7 +19,7 @@ export function LogoTile({
 }: LogoTileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (uri === undefined) {
+  if (uri === null) {
     return (
       <IconBadge
         icon={fallbackIcon}
@@ -42,7 +42,7 @@ export function LogoTile({
   );
 }
 
-// A logo is drawn for white paper, so it keeps that ground in the dark theme.
+// Logos are designed for a white background, so the dark theme keeps it.
 const useStyles = createThemedStyles(({ colors }) => ({
   image: {
     borderWidth: 1,

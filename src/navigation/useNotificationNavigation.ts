@@ -7,7 +7,7 @@ import type { NotificationTarget } from '../services/notifications';
 import { useServices } from '../services/ServicesContext';
 import type { StackParamList, StackScreenProps } from './routes';
 
-/** These forms close without a question, so a press waits for them to close. */
+/** These forms have no discard guard, so a press waits for them to close. */
 const UNGUARDED_FORM_ROUTES: readonly string[] = [
   'ChangeEmail',
   'ChangePassword',

@@ -13,7 +13,7 @@ export interface Journal {
   close(): Promise<void>;
 }
 
-/** What a workflow on the open journal receives. */
+/** The dependencies of a workflow on the open journal. */
 export interface JournalScope extends Omit<Journal, 'close'> {
   services: Services;
 }

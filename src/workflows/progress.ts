@@ -1,6 +1,6 @@
 import type { Task } from '../domain/task';
 
-/** Receives the finished part of an operation, from 0 to 1. */
+/** Receives the completed fraction of an operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
 /** Reports `fraction`, then yields so that touches and renders can run. */

@@ -9,7 +9,7 @@ interface SaveButtonProps {
   hasOtherChanges?: boolean;
 }
 
-/** Submits the surrounding form and goes back. Leaving unsaved asks first. */
+/** Submits the surrounding form, then goes back. Guards unsaved changes. */
 export function SaveButton({ hasOtherChanges }: SaveButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

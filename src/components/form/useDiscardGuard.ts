@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../overlay/ConfirmationProvider';
 
 interface DiscardGuard {
-  /** Lets the screen close without a question, as it should after a save. */
+  /** Lets the screen close without a confirmation, as after a save. */
   allowRemoval(): void;
 }
 
-/** Asks before the current screen closes while `hasUnsavedChanges` is true. */
+/** While `hasUnsavedChanges`, closing the screen requires a confirmation. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -11,7 +11,7 @@ interface FormExit {
   discardAndExit(navigateAway: () => void): void;
 }
 
-/** The ways out of the surrounding `Form`. Any other asks if it is changed. */
+/** Closes the screen of the surrounding `Form`, and guards unsaved changes. */
 export function useFormExit(hasOtherChanges = false): FormExit {
   const form = useForm();
   const navigation = useNavigation();

@@ -8,7 +8,7 @@ export const TABLES_BY_POLICY: Record<
   'copied' | 'merged' | 'cleared' | 'kept',
   readonly (keyof JournalSchema)[]
 > = {
-  /** A table follows those that it refers to. */
+  /** In foreign-key order: parents before children. */
   copied: [
     'logo',
     'business_profile',
@@ -20,17 +20,17 @@ export const TABLES_BY_POLICY: Record<
     'reminder_settings',
     'backup_status',
   ],
-  /** They keep the higher value: a sent receipt stays sent. */
+  /** Keep the higher value, so that no number or quota is reused. */
   merged: ['receipt_counter', 'receipt_quota'],
   /** Caches of the replaced rows. */
   cleared: ['period_totals'],
-  /** They describe this phone or its store account. */
+  /** Specific to this phone or its store account. */
   kept: ['entitlement', 'scheduled_nudge', 'last_restore'],
 };
 
 /**
  * Replaces the journal's rows with those of the attached source, which has the
- * same schema version. Returns the ids of the logos that are gone.
+ * same schema version. Returns the ids of the deleted logos.
  */
 export async function replaceRows(
   transaction: JournalDatabase,

@@ -14,7 +14,7 @@ export class BackupFileError extends Error {
   }
 }
 
-/** Rejects unless `database`, a file of `byteCount` bytes, is a whole journal. */
+/** Rejects unless `database`, a file of `byteCount` bytes, is a valid journal. */
 export async function verifyBackupFile(
   database: JournalDatabase,
   byteCount: number,
@@ -53,7 +53,7 @@ export async function verifyApplicationId(
   }
 }
 
-/** Returns the fault of the file that caused `error`, or null for another cause. */
+/** Returns null if the backup file is not the cause of `error`. */
 export function getBackupErrorCode(error: unknown): BackupErrorCode | null {
   if (error instanceof BackupFileError) {
     return error.code;

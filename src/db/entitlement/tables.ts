@@ -1,6 +1,6 @@
 import type { Entitlement } from '../../domain/entitlement';
 
-/** The last answer of `Billing`. A restore never copies it. */
+/** The last entitlement from `Billing`. A restore never copies it. */
 interface EntitlementTable {
   id: 1;
   plan: Entitlement['plan'];

@@ -22,7 +22,7 @@ export async function visitEntryBatches(
     if (entries.length > 0) {
       await visitBatch(entries);
     }
-    cursor = entries[BATCH_SIZE - 1];
+    cursor = entries.length === BATCH_SIZE ? entries.at(-1) : undefined;
   }
 }
 

@@ -1,3 +1,4 @@
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Logo } from '../../domain/businessProfile';
 import type { JournalDatabase } from '../schema';
 
@@ -9,15 +10,16 @@ export function getLogo(database: JournalDatabase, id: string): Promise<Logo> {
     .executeTakeFirstOrThrow();
 }
 
-export function findLogoSize(
+export async function hasLogo(
   database: JournalDatabase,
   id: string,
-): Promise<Pick<Logo, 'width' | 'height'> | undefined> {
-  return database
+): Promise<boolean> {
+  const row = await database
     .selectFrom('logo')
-    .select(['width', 'height'])
+    .select('id')
     .where('id', '=', id)
     .executeTakeFirst();
+  return row !== undefined;
 }
 
 export async function insertLogo(
@@ -36,20 +38,15 @@ export async function deleteUnusedLogos(
 ): Promise<string[]> {
   const rows = await database
     .deleteFrom('logo')
-    .where(({ and, not, exists, selectFrom }) =>
-      and(
-        (['business_profile', 'receipt'] as const).map(table =>
-          not(
-            exists(
-              selectFrom(table)
-                .select('logo_id')
-                .whereRef('logo_id', '=', 'logo.id'),
-            ),
-          ),
-        ),
-      ),
-    )
+    .where(isUnreferencedBy('business_profile'))
+    .where(isUnreferencedBy('receipt'))
     .returning('id')
     .execute();
   return rows.map(row => row.id);
+}
+
+function isUnreferencedBy(
+  table: 'business_profile' | 'receipt',
+): RawBuilder<SqlBool> {
+  return sql`not exists (select 1 from ${sql.table(table)} where logo_id = logo.id)`;
 }

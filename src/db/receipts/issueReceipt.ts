@@ -12,7 +12,7 @@ export type IssueResult = 'issued' | 'quotaExceeded';
 
 /**
  * Gives the draft of `entryId` its number, and counts it against the quota on
- * the free plan. An issued receipt is left as it is, so a repeat costs nothing.
+ * the free plan. Idempotent: an issued receipt is left unchanged.
  */
 export function issueReceipt(
   database: JournalDatabase,

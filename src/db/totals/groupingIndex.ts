@@ -3,7 +3,7 @@ import type { DateRange } from '../../domain/localDate';
 import { IS_NOT_DELETED } from '../entries/expressions';
 import type { JournalDatabase } from '../schema';
 
-/** The part of the journal's dates at which both indexes take equally long. */
+/** The fraction of the journal's date span at which the indexes break even. */
 const BREAK_EVEN_COVERAGE = 1 / 3;
 
 /**

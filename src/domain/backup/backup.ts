@@ -30,7 +30,7 @@ export interface RestorePreview {
   fileName: string;
   /** Null for a copy of a journal that the app did not export. */
   exportedAt: Date | null;
-  logoUri: string | undefined;
+  logoUri: string | null;
   backup: JournalSummary;
   /** Null during Setup, when there is nothing to replace. */
   journal: JournalSummary | null;

@@ -76,7 +76,7 @@ export function assignColumn(
 
 /**
  * Removes a currency or a date pattern, as in `Amount (EUR)`. Another unit
- * stays, so that `Amount (cents)` is not taken for the amount.
+ * stays, so that `Amount (cents)` does not match the amount role.
  */
 export function normalizeColumnName(columnName: string): string {
   return normalizeLabel(columnName.replace(DATE_PATTERN_HINT, '')).replace(

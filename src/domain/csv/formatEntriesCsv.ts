@@ -39,7 +39,7 @@ export function formatCsvRecords(
     newline: LINE_BREAK,
     quotes: QUOTED_COLUMNS,
   });
-  return text && text + LINE_BREAK;
+  return records.length === 0 ? '' : text + LINE_BREAK;
 }
 
 /** Where the comma is the decimal separator, spreadsheets expect semicolons. */

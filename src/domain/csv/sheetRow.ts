@@ -55,8 +55,11 @@ export function createRowReader(
   const dateCache = new Map<string, DateCandidates>();
 
   return record => {
-    const getCell = (role: ColumnRole): string =>
-      record.cells[mapping[role] ?? record.cells.length] ?? '';
+    function getCell(role: ColumnRole): string {
+      const columnIndex = mapping[role];
+      return columnIndex === undefined ? '' : (record.cells[columnIndex] ?? '');
+    }
+
     const dateCell = limitCellLength(getCell('date'));
     const dates = dateCache.get(dateCell) ?? parseDateCell(dateCell);
     dateCache.set(dateCell, dates);

@@ -1,7 +1,7 @@
 import type { Totals } from '../totals';
 import { findMaxAmount } from './ratios';
 
-/** Each is round and has a round half, which labels the middle grid line. */
+/** Half of each value, the middle grid line, is a round number too. */
 const ROUND_MAXIMUMS_MINOR = [200n, 300n, 400n, 500n, 600n, 800n, 1000n, 1500n];
 
 const MAGNITUDES = [

@@ -17,7 +17,7 @@ import { type DailyTotals, sumTotals } from '../totals';
 
 const MAX_SERIES_DAYS = 31;
 const MIN_WEEKDAY_SAMPLE_DAYS = 28;
-/** The minimum sample size of the peak weekday, which excludes one outlier. */
+/** Keeps a single outlier from determining the strongest weekday. */
 const MIN_WEEKDAY_SALES_DATES = 3;
 
 export interface SalesPoint {

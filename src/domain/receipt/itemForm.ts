@@ -29,7 +29,7 @@ export interface ItemFormErrors {
   priceText?: AmountError;
 }
 
-/** An invalid item still has a total if only its description is at fault. */
+/** An invalid item still has a total if only its description is invalid. */
 type ItemFormResult =
   | { item: LineItem; totalMinor: number; errors?: undefined }
   | { item?: undefined; totalMinor?: number; errors: ItemFormErrors };

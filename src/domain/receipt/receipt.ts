@@ -37,7 +37,7 @@ export interface ReceiptInput {
   receipt: ReceiptFields;
 }
 
-/** What issuing stores on a receipt. */
+/** The values that a receipt stores when it is issued. */
 export interface IssueDetails {
   number: number;
   business: BusinessProfile;

@@ -16,7 +16,7 @@ interface AppLockControl {
   unlockApp(): Promise<VerificationResult>;
   /** Enables the lock only if the result is `verified`. */
   enableLock(): Promise<VerificationResult>;
-  /** Shows no prompt, because a broken prompt is a reason to call it. */
+  /** Shows no prompt, so that it also works when the prompt fails. */
   disableLock(): Promise<void>;
 }
 
@@ -54,7 +54,7 @@ export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
     status: getStatus(),
     isEnabled,
     async unlockApp() {
-      // The lock may be due only to a keystore error that has since ended.
+      // A transient keystore error also locks the app, so read it again.
       const isStillEnabled = await setting.reloadSetting();
       return isStillEnabled ? requestVerification() : 'verified';
     },

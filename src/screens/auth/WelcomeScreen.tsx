@@ -18,7 +18,7 @@ export function WelcomeScreen({
   const { t } = useTranslation();
   const notice = useSignOutNotice();
   const email = notice?.email;
-  // A new account would not open the journal that this user left here.
+  // A new account would not open this user's existing journal.
   const isSignInPrimary = email !== undefined;
 
   return (

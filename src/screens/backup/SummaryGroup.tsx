@@ -9,7 +9,7 @@ import { useLocale } from '../../hooks/locale/useLocale';
 interface SummaryGroupProps {
   summary: JournalSummary;
   title?: string;
-  /** The first row, which stands for the business. */
+  /** The first row, which identifies the business. */
   children: ReactNode;
 }
 

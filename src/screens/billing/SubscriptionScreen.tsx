@@ -67,9 +67,7 @@ export function SubscriptionScreen({
 }
 
 function PlanDetails({ plan }: { plan: PlanSummary }): ReactNode {
-  const { t } = useTranslation(undefined, {
-    keyPrefix: 'billing.subscription',
-  });
+  const { t } = useTranslation();
   const { isPro, name, detail, expiryDateText } = plan;
   return (
     <>
@@ -91,12 +89,20 @@ function PlanDetails({ plan }: { plan: PlanSummary }): ReactNode {
       {!isPro && expiryDateText !== null && (
         <Banner
           tone="warning"
-          message={t('expired', { date: expiryDateText })}
+          message={t('billing.subscription.expired', { date: expiryDateText })}
         />
       )}
       <RowGroup
-        title={t(isPro ? 'included' : 'proAdds')}
-        footnote={t(isPro ? 'proNote' : 'freeNote')}>
+        title={t(
+          isPro
+            ? 'billing.subscription.included'
+            : 'billing.subscription.proAdds',
+        )}
+        footnote={t(
+          isPro
+            ? 'billing.subscription.proNote'
+            : 'billing.subscription.freeNote',
+        )}>
         <View style={styles.benefits}>
           <BenefitList />
         </View>

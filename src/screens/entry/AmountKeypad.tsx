@@ -22,7 +22,7 @@ import {
 } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/ThemeContext';
 
-/** Below this window height the keys shrink, to leave room for the fields. */
+/** Below this window height the keys shrink, so that the fields fit. */
 const COMPACT_WINDOW_HEIGHT = 780;
 
 const FUNCTION_KEY_ICONS = {

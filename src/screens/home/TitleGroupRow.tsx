@@ -15,7 +15,7 @@ import { spacing } from '../../styles/metrics';
 import { textVariants } from '../../styles/typography';
 import { useOpenActivity } from '../activity/useOpenActivity';
 
-/** With less room for the title, the amount moves to a line of its own. */
+/** Below this title width, the amount moves to a line of its own. */
 const MIN_TITLE_WIDTH = 96;
 const AMOUNT_MAX_FONT_SCALE = 1.7;
 

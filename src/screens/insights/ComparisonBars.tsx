@@ -25,7 +25,7 @@ interface ComparisonBarsProps {
   isOnInverseSurface?: boolean;
 }
 
-/** Labelled amounts on one scale. A negative amount is drawn by its size. */
+/** Labelled amounts on one scale. Bars show absolute values. */
 export function ComparisonBars({
   bars,
   maxMinor = findMaxAmount(bars.map(bar => getAbsoluteAmount(bar.amountMinor))),

@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { LogoTile } from '../../components/LogoTile';
 import { Shimmer } from '../../components/Shimmer';
 import { getLogoDataUri } from '../../domain/businessProfile';
-import { useLogoImage } from '../../hooks/profile/useLogoImage';
+import { useLogoFileUri } from '../../hooks/profile/useLogoFileUri';
 import type { LogoSelector } from '../../hooks/profile/useLogoSelection';
 import { radius, spacing } from '../../styles/metrics';
 
@@ -17,8 +17,8 @@ const TILE_SIZE = 72;
 export function LogoField({ selector }: { selector: LogoSelector }): ReactNode {
   const { t } = useTranslation();
   const { logoId, newLogo, status, selectLogo, removeLogo } = selector;
-  const { data: storedImage } = useLogoImage(newLogo ? null : logoId);
-  const uri = newLogo ? getLogoDataUri(newLogo) : storedImage?.uri;
+  const { data: storedUri = null } = useLogoFileUri(newLogo ? null : logoId);
+  const uri = newLogo ? getLogoDataUri(newLogo) : storedUri;
   const action = logoId === null ? 'add' : 'replace';
   const isPending = status === 'pending';
 

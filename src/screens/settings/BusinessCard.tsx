@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { LogoTile } from '../../components/LogoTile';
 import { useBusinessProfile } from '../../hooks/profile/useBusinessProfile';
-import { useLogoImage } from '../../hooks/profile/useLogoImage';
+import { useLogoFileUri } from '../../hooks/profile/useLogoFileUri';
 import { useSession } from '../../hooks/session/useSession';
 import { spacing } from '../../styles/metrics';
 
@@ -15,14 +15,14 @@ export function BusinessCard({ onPress }: { onPress(): void }): ReactNode {
   const { t } = useTranslation();
   const { name, currency, logoId } = useBusinessProfile();
   const { user } = useSession();
-  const { data: logoImage } = useLogoImage(logoId);
+  const { data: logoUri = null } = useLogoFileUri(logoId);
 
   return (
     <AppPressable
       aria-label={`${t('profile.title')}: ${name}`}
       onPress={onPress}>
       <Card style={styles.card}>
-        <LogoTile uri={logoImage?.uri} size={48} fallbackIcon="store" />
+        <LogoTile uri={logoUri} size={48} fallbackIcon="store" />
         <View style={styles.text}>
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="caption" color="textSecondary">

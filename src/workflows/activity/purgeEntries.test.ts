@@ -9,7 +9,7 @@ import { deleteEntries } from '../../db/entries/deletion';
 import { saveBusinessProfile } from '../../db/profile/businessProfile';
 import { issueReceipt } from '../../db/receipts/issueReceipt';
 import { saveReceipt } from '../../db/receipts/saveReceipt';
-import { getLogoImage } from '../profile/logoFiles';
+import { getLogoFileUri } from '../profile/logoFiles';
 import { purgeEntries } from './purgeEntries';
 
 const NOW = new Date(TEST_NOW);
@@ -58,7 +58,7 @@ test('leaves no row of the sale in any table', async () => {
 test('deletes the file of a logo that became unused', async () => {
   const scope = await createScopeWithDeletedSale();
   const logoPath = `${scope.fileDirectory}/logos/${LOGO.id}.png`;
-  await getLogoImage(scope, LOGO.id);
+  await getLogoFileUri(scope, LOGO.id);
   expect(await scope.services.files.hasFile(logoPath)).toBe(true);
 
   await purgeEntries(scope, { kind: 'all' });

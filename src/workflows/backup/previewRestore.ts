@@ -82,12 +82,10 @@ async function readPreview(
   }));
 }
 
-async function getLogoUri(
-  database: JournalDatabase,
-): Promise<string | undefined> {
+async function getLogoUri(database: JournalDatabase): Promise<string | null> {
   const profile = await getBusinessProfile(database);
   if (!profile?.logoId) {
-    return undefined;
+    return null;
   }
   return getLogoDataUri(await getLogo(database, profile.logoId));
 }

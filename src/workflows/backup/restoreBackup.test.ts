@@ -18,7 +18,7 @@ import { getDraftIssueDetails } from '../../db/receipts/issueDetails';
 import { getRemainingQuota } from '../../db/receipts/quota';
 import { getStoredTotals, storeTotals } from '../../db/totals/storedTotals';
 import { deleteJournal } from '../journal';
-import { getLogoImage } from '../profile/logoFiles';
+import { getLogoFileUri } from '../profile/logoFiles';
 import { restoreBackup, undoRestore } from './restoreBackup';
 
 const NOW = new Date(TEST_NOW);
@@ -120,7 +120,7 @@ describe('restoreBackup', () => {
 
   it('deletes the file of a replaced logo', async () => {
     const scope = await createTestScope({ logo: buildLogo('replaced') });
-    await getLogoImage(scope, 'replaced');
+    await getLogoFileUri(scope, 'replaced');
     const [logoPath] = await listStoredFiles(scope);
 
     await restoreFile(scope, await createBackupFile());

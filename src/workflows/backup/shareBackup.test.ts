@@ -28,7 +28,7 @@ test('leaves no copy on the phone', async () => {
   expect(await listStoredFiles(scope)).toEqual([]);
 });
 
-test('replaces the leftover of an interrupted export', async () => {
+test('replaces the partial file of an interrupted export', async () => {
   const scope = await createTestScope();
   const { files, sharing } = scope.services;
   await files.createDirectory(scope.fileDirectory);

@@ -5,7 +5,7 @@ import { exportJournal } from './exportJournal';
 
 /**
  * A snapshot is the copy of a journal that a restore replaced. Two files
- * alternate, so the current one stays whole until the next restore commits.
+ * alternate, so the current one is intact until the next restore commits.
  */
 const SNAPSHOT_INDEXES = [0, 1] as const;
 
@@ -25,7 +25,7 @@ export async function writeSnapshot(
   return snapshotIndex;
 }
 
-/** Never rejects: the next restore deletes a leftover. */
+/** Never rejects: the next restore deletes an orphaned file. */
 export async function deleteUnusedSnapshots(
   scope: JournalScope,
 ): Promise<void> {

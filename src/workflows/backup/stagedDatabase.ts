@@ -70,7 +70,7 @@ export async function runWithSource<Result>(
   }
 }
 
-/** Never rejects: the next `stageFile` replaces a leftover. */
+/** Never rejects: the next `stageFile` replaces an orphaned file. */
 export function deleteStagedDatabase({
   services,
   databaseName,

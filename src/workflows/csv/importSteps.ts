@@ -30,7 +30,7 @@ export function updateDraft(
   return { ...draft, options: { ...draft.options, ...changes, directions } };
 }
 
-/** Opens `pickedDocument` and returns the first step that needs the owner. */
+/** Opens `pickedDocument` and returns the first step that needs input. */
 export async function startImport(
   { database, services }: JournalScope,
   pickedDocument: PickedDocument,

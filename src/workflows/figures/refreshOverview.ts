@@ -56,7 +56,7 @@ export async function refreshOverview(
   }
 }
 
-/** One transaction keeps a write from landing between the aggregates. */
+/** Runs in one transaction, so that all aggregates read the same rows. */
 function computeFigures(
   { database, services }: JournalScope,
   { period, range }: DisplayedPeriod,

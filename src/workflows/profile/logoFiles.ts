@@ -1,22 +1,15 @@
-import { findLogoSize, getLogo } from '../../db/profile/logos';
+import { getLogo, hasLogo } from '../../db/profile/logos';
 import type { JournalScope } from '../journal';
 
-export interface LogoImage {
-  uri: string;
-  width: number;
-  height: number;
-}
-
 /**
- * Returns the logo's file, and writes it from the database if it is missing.
+ * Returns the URI of the logo's file, which it first writes if it is missing.
  * Returns null for a replaced logo, which a screen requests until it refreshes.
  */
-export async function getLogoImage(
+export async function getLogoFileUri(
   scope: JournalScope,
   logoId: string,
-): Promise<LogoImage | null> {
-  const size = await findLogoSize(scope.database, logoId);
-  if (size === undefined) {
+): Promise<string | null> {
+  if (!(await hasLogo(scope.database, logoId))) {
     return null;
   }
   const { files } = scope.services;
@@ -26,10 +19,10 @@ export async function getLogoImage(
     await files.createDirectory(getLogoDirectory(scope));
     await files.writeFile(filePath, pngBase64, 'base64');
   }
-  return { ...size, uri: await files.getFileUri(filePath) };
+  return files.getFileUri(filePath);
 }
 
-/** Never rejects: the rows are gone, so a leftover file is only reported. */
+/** Never rejects: the rows are already deleted, so a failure is reported. */
 export async function deleteLogoFiles(
   scope: JournalScope,
   logoIds: readonly string[],

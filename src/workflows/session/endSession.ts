@@ -7,7 +7,7 @@ import {
 import { type SessionScope, setSessionToken } from './sessionScope';
 import { removeStoredSession } from './storedSession';
 
-/** Does not wait for the server. A session that it misses expires there. */
+/** Does not await the request. If it fails, the server session expires. */
 export function signOut(scope: SessionScope): Promise<void> {
   scope.services.accountsApi.logOut().catch(() => undefined);
   return endSession(scope);

@@ -1,7 +1,7 @@
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../../store/store';
 
-/** What a workflow on the session or the account receives. */
+/** The dependencies of a workflow on the session or the account. */
 export interface SessionScope {
   services: Services;
   store: AppStore;

@@ -45,7 +45,7 @@ export function watchAccount(scope: SessionScope): Unsubscribe {
 }
 
 async function refreshUser(scope: SessionScope): Promise<void> {
-  // The stored user serves without a server. `watchRevocations` handles a 401.
+  // On failure the stored user remains. `watchRevocations` handles a 401.
   const user = await scope.services.accountsApi.getAccount().catch(() => null);
   if (user) {
     await saveUser(scope, user);

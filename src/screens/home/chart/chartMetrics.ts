@@ -6,7 +6,6 @@ const MAX_FITTED_BUCKET_COUNT = 12;
 const SCROLLING_VISIBLE_BUCKET_COUNT = 5.5;
 
 export interface PlotLayout {
-  plotWidth: number;
   bucketWidth: number;
   isScrollable: boolean;
 }
@@ -19,5 +18,5 @@ export function calculatePlotLayout(
   const visibleCount = isScrollable
     ? SCROLLING_VISIBLE_BUCKET_COUNT
     : bucketCount;
-  return { plotWidth, bucketWidth: plotWidth / visibleCount, isScrollable };
+  return { bucketWidth: plotWidth / visibleCount, isScrollable };
 }

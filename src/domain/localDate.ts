@@ -5,6 +5,7 @@ import {
   endOfWeek,
   endOfYear,
   lightFormat,
+  setHours,
   startOfMonth,
   startOfWeek,
   startOfYear,
@@ -41,6 +42,10 @@ export function toLocalNoon(date: LocalDate): Date {
   const monthIndex = Number(date.slice(5, 7)) - 1;
   const day = Number(date.slice(8, 10));
   return new Date(year, monthIndex, day, 12);
+}
+
+export function toLocalTime(date: LocalDate, hour: number): Date {
+  return setHours(toLocalNoon(date), hour);
 }
 
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {

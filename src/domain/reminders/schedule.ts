@@ -1,13 +1,15 @@
-import { addHours, setHours } from 'date-fns';
+import { addHours } from 'date-fns';
 import {
   addDaysToDate,
   type DateRange,
+  DAYS_PER_WEEK,
   getWeekday,
   getWeekRange,
   isInRange,
+  listDates,
   type LocalDate,
   toLocalDate,
-  toLocalNoon,
+  toLocalTime,
   type Weekday,
 } from '../localDate';
 import { type DailyTotals, sumTotals, type Totals } from '../totals';
@@ -16,7 +18,6 @@ import type { ReminderSwitches, SummaryTime } from './reminderSettings';
 export const NUDGE_HOUR = 19;
 export const MAX_NUDGES_PER_WEEK = 3;
 
-const DAYS_PER_WEEK = 7;
 /** With four reminders a week, at most 20 are pending. */
 const SCHEDULED_WEEK_COUNT = 5;
 /** Android delivers an inexact alarm up to this long after its time. */
@@ -77,16 +78,6 @@ export function computeReminderSchedule(
   };
 }
 
-export function listWeekDates({ start }: DateRange): LocalDate[] {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
-    addDaysToDate(start, index),
-  );
-}
-
-export function toLocalTime(date: LocalDate, hour: number): Date {
-  return setHours(toLocalNoon(date), hour);
-}
-
 function listNudges(
   week: DateRange,
   { now, dailyTotals, firedNudges }: ScheduleInput,
@@ -96,7 +87,7 @@ function listNudges(
   const excludedDates = new Set(
     [...dailyTotals, ...firedInWeek].map(({ date }) => date),
   );
-  return listWeekDates(week)
+  return listDates(week)
     .filter(date => !excludedDates.has(date))
     .map(date => ({ date, fireAt: toLocalTime(date, NUDGE_HOUR) }))
     .filter(({ fireAt }) => fireAt > now)
@@ -112,7 +103,7 @@ function listSummaries(
   const totals = sumTotals(
     dailyTotals.filter(({ date }) => isInRange(date, range)),
   );
-  return listWeekDates(week)
+  return listDates(week)
     .filter(date => getWeekday(date) === (settings.weeklyDay ?? weekStartsOn))
     .map(date => ({ range, totals, fireAt: toLocalTime(date, settings.hour) }))
     .filter(({ fireAt }) => addHours(fireAt, MAX_DELIVERY_DELAY_HOURS) > now);

@@ -47,7 +47,11 @@ export function useAppLockSetting(
       return isStored;
     },
     async saveSetting(shouldEnable) {
-      await (shouldEnable ? enableAppLock : disableAppLock)(services, userId);
+      if (shouldEnable) {
+        await enableAppLock(services, userId);
+      } else {
+        await disableAppLock(services, userId);
+      }
       setIsEnabled(shouldEnable);
     },
   };

@@ -10,7 +10,7 @@ import {
   pressButton,
   selectOption,
 } from '../../../dev/testing/userActions';
-import * as entryRowModule from './EntryRow';
+import * as entryRowModule from '../../components/list/EntryRow';
 
 const ENTRIES = [
   { title: 'Rent', type: 'out', date: '2027-02-01' },

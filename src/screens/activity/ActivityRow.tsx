@@ -8,11 +8,11 @@ import {
   useLongPressGesture,
 } from 'react-native-gesture-handler';
 import { shallowEqual } from 'react-redux';
+import { EntryRow } from '../../components/list/EntryRow';
 import type { ActivityEntry } from '../../domain/activity/activityEntry';
 import { formatReceiptNumber } from '../../domain/receiptNumber';
 import { cleanSingleLineText } from '../../domain/userText';
 import { createThemedStyles } from '../../styles/ThemeContext';
-import { EntryRow } from './EntryRow';
 import { LogAgainSwipeable } from './LogAgainSwipeable';
 import { ReceiptButton } from './ReceiptButton';
 

@@ -13,7 +13,7 @@ import {
   renderActivity,
 } from '../../../dev/testing/activitySteps';
 import { pressButton, selectOption } from '../../../dev/testing/userActions';
-import * as entryRowModule from './EntryRow';
+import * as entryRowModule from '../../components/list/EntryRow';
 
 const ENTRIES = [
   { id: 'rye', title: 'Rye' },

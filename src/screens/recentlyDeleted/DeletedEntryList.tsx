@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { EntryRow } from '../../components/list/EntryRow';
 import { PagedCardList } from '../../components/list/PagedCardList';
 import { StateMessage } from '../../components/StateMessage';
 import {
@@ -14,7 +15,6 @@ import type { PagedRows } from '../../hooks/activity/usePagedRows';
 import { useCalendar } from '../../hooks/locale/useCalendar';
 import { useLocale } from '../../hooks/locale/useLocale';
 import { minHeight } from '../../styles/metrics';
-import { EntryRow } from '../activity/EntryRow';
 
 interface DeletedEntryListProps {
   entries: PagedRows<DeletedEntry>;

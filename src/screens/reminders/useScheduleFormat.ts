@@ -1,17 +1,24 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getWeekday, getWeekRange, type Weekday } from '../../domain/localDate';
+import {
+  getWeekday,
+  getWeekRange,
+  listDates,
+  toLocalTime,
+  type Weekday,
+} from '../../domain/localDate';
 import type { SummaryTime } from '../../domain/reminders/reminderSettings';
-import { listWeekDates, toLocalTime } from '../../domain/reminders/schedule';
 import { useLocale } from '../../hooks/locale/useLocale';
 
 /** No time zone changed its clocks on this date, so it has all 24 hours. */
 const REFERENCE_DATE = '2025-01-15';
 
+type WeekdayStyle = 'weekday' | 'longWeekday';
+
 interface ScheduleFormat {
   /** In the order of the region's week. */
   weekdays: Weekday[];
-  formatWeekday(weekday: Weekday, style: 'weekday' | 'longWeekday'): string;
+  formatWeekday(weekday: Weekday, style: WeekdayStyle): string;
   formatHour(hour: number): string;
   /** Mondays at 9:00 AM */
   formatSummaryTime(time: SummaryTime): string;
@@ -22,21 +29,23 @@ export function useScheduleFormat(): ScheduleFormat {
   const { weekStartsOn, formatDate, formatTime } = useLocale();
 
   return useMemo(() => {
+    function formatWeekday(weekday: Weekday, style: WeekdayStyle): string {
+      return formatDate(getWeekRange(REFERENCE_DATE, weekday).start, style);
+    }
+
+    function formatHour(hour: number): string {
+      return formatTime(toLocalTime(REFERENCE_DATE, hour));
+    }
+
+    function formatSummaryTime({ weeklyDay, hour }: SummaryTime): string {
+      return t('reminders.summaryTime.value', {
+        weekday: formatWeekday(weeklyDay ?? weekStartsOn, 'longWeekday'),
+        time: formatHour(hour),
+      });
+    }
+
     const week = getWeekRange(REFERENCE_DATE, weekStartsOn);
-    const format: ScheduleFormat = {
-      weekdays: listWeekDates(week).map(getWeekday),
-      formatWeekday: (weekday, style) =>
-        formatDate(getWeekRange(REFERENCE_DATE, weekday).start, style),
-      formatHour: hour => formatTime(toLocalTime(REFERENCE_DATE, hour)),
-      formatSummaryTime: ({ weeklyDay, hour }) =>
-        t('reminders.summaryTime.value', {
-          weekday: format.formatWeekday(
-            weeklyDay ?? weekStartsOn,
-            'longWeekday',
-          ),
-          time: format.formatHour(hour),
-        }),
-    };
-    return format;
+    const weekdays = listDates(week).map(getWeekday);
+    return { weekdays, formatWeekday, formatHour, formatSummaryTime };
   }, [t, weekStartsOn, formatDate, formatTime]);
 }

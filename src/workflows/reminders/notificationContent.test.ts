@@ -1,7 +1,7 @@
 import { createMoneyFormatter } from '../../domain/moneyFormat';
 import { createReminderNotifications } from './notificationContent';
 
-function createSummaryNotification(totals, areFiguresHidden = false) {
+function buildSummaryNotification(totals, areFiguresHidden = false) {
   const summary = {
     range: { start: '2027-03-15', end: '2027-03-21' },
     totals: { inMinor: 0n, outMinor: 0n, entryCount: 2, ...totals },
@@ -20,32 +20,32 @@ function createSummaryNotification(totals, areFiguresHidden = false) {
 
 test('a summary states the profit, money in and money out', () => {
   const totals = { inMinor: 10_000n, outMinor: 3050n };
-  expect(createSummaryNotification(totals)).toMatchObject({
+  expect(buildSummaryNotification(totals)).toMatchObject({
     title: 'You made $69.50 profit last week',
     body: 'Mar 15–21: $100.00 in, $30.50 out.',
   });
 });
 
 test('a negative profit is called a loss', () => {
-  expect(createSummaryNotification({ outMinor: 500n }).title).toBe(
+  expect(buildSummaryNotification({ outMinor: 500n }).title).toBe(
     'You made a loss of $5.00 last week',
   );
 });
 
 test('a profit of zero is not called a loss', () => {
-  expect(createSummaryNotification({ inMinor: 30n, outMinor: 30n }).title).toBe(
+  expect(buildSummaryNotification({ inMinor: 30n, outMinor: 30n }).title).toBe(
     'You made $0.00 profit last week',
   );
 });
 
 test('a week without entries states no profit', () => {
-  expect(createSummaryNotification({ entryCount: 0 }).title).toBe(
+  expect(buildSummaryNotification({ entryCount: 0 }).title).toBe(
     'Nothing logged last week',
   );
 });
 
 test('with hidden figures, the content does not depend on the totals', () => {
-  expect(createSummaryNotification({ outMinor: 500n }, true)).toEqual(
-    createSummaryNotification({ entryCount: 0 }, true),
+  expect(buildSummaryNotification({ outMinor: 500n }, true)).toEqual(
+    buildSummaryNotification({ entryCount: 0 }, true),
   );
 });

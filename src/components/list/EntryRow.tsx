@@ -5,15 +5,15 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { AppPressable } from '../../components/AppPressable';
-import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
-import { CheckIndicator } from '../../components/CheckIndicator';
-import { ENTRY_TYPE_STYLES } from '../../components/entryTypeStyles';
-import { FittedText } from '../../components/FittedText';
 import type { Entry } from '../../domain/entry';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { spacing } from '../../styles/metrics';
+import { AppPressable } from '../AppPressable';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { CheckIndicator } from '../CheckIndicator';
+import { ENTRY_TYPE_STYLES } from '../entryTypeStyles';
+import { FittedText } from '../FittedText';
 
 /** The gutters, padding, avatar and button, whose widths do not scale. */
 const FIXED_WIDTH = 176;

@@ -15,10 +15,12 @@ const BYTECODE_BUDGET_MB = 9;
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/native');
 const REACT_NATIVE_CLI = 'node_modules/react-native/cli.js';
-const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
+const HOST = `${process.platform}-${process.arch}`;
+const HERMESC_BY_HOST: Partial<Record<string, string>> = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
 };
 
 type Platform = (typeof PLATFORMS)[number];
@@ -101,8 +103,13 @@ function checkBundledModules(bundlePath: string): void {
 }
 
 function checkBytecode(platform: Platform, bundlePath: string): void {
-  const hermesc = HERMESC_BY_HOST[process.platform];
-  assert(hermesc, `hermes-compiler has no binary for ${process.platform}`);
+  const hermesc = HERMESC_BY_HOST[HOST];
+  if (hermesc === undefined) {
+    console.warn(
+      `${platform}: bytecode not checked, because hermes-compiler has no binary for ${HOST}`,
+    );
+    return;
+  }
   const bytecodePath = `${bundlePath}.hbc`;
   runCommand(`node_modules/hermes-compiler/hermesc/${hermesc}`, [
     '-emit-binary',

@@ -1,3 +1,4 @@
+import { getLoopbackUrl, LOOPBACK_HOST } from './addresses';
 import { once } from 'node:events';
 import {
   createServer,
@@ -72,12 +73,12 @@ export async function startFakeAccountsServer(): Promise<FakeAccountsServer> {
     response.end(JSON.stringify(body));
   }
 
-  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
+  await once(httpServer.listen(0, LOOPBACK_HOST), 'listening');
   const { port } = httpServer.address() as AddressInfo;
 
   return {
     ...store,
-    baseUrl: `http://127.0.0.1:${port}`,
+    baseUrl: getLoopbackUrl(port),
     requests,
     setFailure(failure) {
       currentFailure = failure;

@@ -1,13 +1,10 @@
 import { pickBackupFile, shareBackup } from '../steps/backup';
+import { pressButton } from '../steps/controls';
 import { test } from '../support/fixtures';
 
 const USER_VERSION_OFFSET = 60;
 const LONGEST_NAME =
   'The Riverside Artisan Bakery, Patisserie and Celebration Cake Company of Mill Ln';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 test('first backup', async ({ page, openApp, captureScreen }) => {
   const phone = await openApp({ generatedEntryCount: 200 });

@@ -1,3 +1,4 @@
+import { chooseFile, pressButton } from '../steps/controls';
 import { test } from '../support/fixtures';
 
 const CASH_BOOK = `Cash book, February
@@ -26,16 +27,12 @@ const LONGEST_VALUES = `Date,Title,Amount
 2027-03-24,Market stall,118.50
 2027-03-24,Wedding cake,1240`;
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
-
 async function pickFile(page, content, name = 'Cash book 2027.csv') {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Choose (a|another) file$/);
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await chooseFile(page, /^Choose (a|another) file$/, {
+    name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
 }
 
 test('CSV export', async ({ page, openApp, captureScreen }) => {

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Phone } from '../support/phone';
+import { chooseFile } from './controls';
 
 /** Presses Back up now on the Backup screen, and returns the shared file. */
 export async function shareBackup(phone: Phone): Promise<Buffer> {
@@ -9,11 +10,7 @@ export async function shareBackup(phone: Phone): Promise<Buffer> {
 }
 
 export async function pickBackupFile(page: Page, buffer: Buffer) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: /^Choose (a|another) file$/ }).click(),
-  ]);
-  await fileChooser.setFiles({
+  await chooseFile(page, /^Choose (a|another) file$/, {
     name: 'salejot-backup.salejot',
     mimeType: 'application/octet-stream',
     buffer,

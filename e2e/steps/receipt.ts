@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { openActivity } from './activity';
 
 interface TypedItem {
   description: string;
@@ -14,7 +15,7 @@ interface TypedReceipt {
 }
 
 export async function openNewReceipt(page: Page) {
-  await page.getByRole('tab', { name: 'Activity' }).click();
+  await openActivity(page);
   await page.getByRole('button', { name: 'New receipt' }).click();
 }
 
@@ -71,7 +72,7 @@ export async function shareReceipt(page: Page, format: 'image' | 'PDF') {
 
 /** Opens the preview of the newest receipt in Activity. */
 export async function openReceipt(page: Page) {
-  await page.getByRole('tab', { name: 'Activity' }).click();
+  await openActivity(page);
   await page
     .getByRole('button', { name: /^View (draft )?receipt for / })
     .first()

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { chooseFile } from './controls';
 
 export async function finishSetup(page: Page, businessName: string) {
   await page.getByRole('textbox', { name: 'Business name' }).fill(businessName);
@@ -7,8 +8,6 @@ export async function finishSetup(page: Page, businessName: string) {
 }
 
 export async function pickLogo(page: Page, filePath: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Add a logo' }).click();
-  await (await fileChooser).setFiles(filePath);
+  await chooseFile(page, 'Add a logo', filePath);
   await expect(page.getByRole('button', { name: 'Remove logo' })).toBeVisible();
 }

@@ -1,4 +1,3 @@
-import { getLoopbackUrl, LOOPBACK_HOST } from './addresses';
 import { once } from 'node:events';
 import {
   createServer,
@@ -9,6 +8,7 @@ import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { Server as SocketServer } from 'socket.io';
 import type { Schemas } from '../src/services/accounts/schemas';
+import { getLoopbackUrl, LOOPBACK_HOST } from './addresses';
 import { ApiError } from './fakeAccountsServerErrors';
 import {
   type ApiResponse,

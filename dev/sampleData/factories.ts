@@ -1,5 +1,6 @@
-import type { BusinessProfile } from '../../src/domain/businessProfile';
+import type { BusinessProfile, Logo } from '../../src/domain/businessProfile';
 import type { EntryFields } from '../../src/domain/entry';
+import { PIXEL_PNG_BASE64 } from '../standIns/images';
 
 /** The default clock of tests and screenshots: a Wednesday, in local time. */
 export const TEST_TODAY = '2027-03-24';
@@ -36,4 +37,8 @@ export function buildProfile(
     logoId: null,
     ...overrides,
   };
+}
+
+export function buildLogo(id = 'logo'): Logo {
+  return { id, width: 1, height: 1, pngBase64: PIXEL_PNG_BASE64 };
 }

@@ -4,6 +4,11 @@ import type { ReceivedRequest, Route } from '../fakeAccountsServerRoutes';
 import type { RenderedApp } from './renderApp';
 import { fillField, pressButton } from './userActions';
 
+export const SECOND_LOGIN: Credentials = {
+  email: 'second@example.com',
+  password: 'a long password',
+};
+
 export function signUp(credentials: Credentials): Promise<void> {
   return submitCredentials('Create account', credentials);
 }
@@ -36,6 +41,18 @@ export async function signOut(app: RenderedApp): Promise<void> {
 
 export async function expectWelcome(): Promise<void> {
   await screen.findByRole('heading', { name: 'Know what you really made' });
+}
+
+export async function expectSetup(): Promise<void> {
+  await screen.findByRole('heading', { name: 'Set up your business' });
+}
+
+/** Starts on Setup, and ends on the empty Home. */
+export async function finishSetup(businessName = 'Corner Café'): Promise<void> {
+  await expectSetup();
+  fillField('Business name', businessName);
+  await pressButton('Finish setup');
+  await screen.findByText('Log your first sale or cost');
 }
 
 export async function expectOpenJournal(): Promise<void> {

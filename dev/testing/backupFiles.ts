@@ -1,17 +1,11 @@
 import initSqlJs from 'sql.js';
 import { TABLES_BY_POLICY } from '../../src/db/backup/replaceRows';
 import type { JournalDatabase } from '../../src/db/schema';
-import type { Logo } from '../../src/domain/businessProfile';
 import { previewRestore } from '../../src/workflows/backup/previewRestore';
 import { restoreBackup } from '../../src/workflows/backup/restoreBackup';
 import { shareBackup } from '../../src/workflows/backup/shareBackup';
 import { getStagedDatabaseName } from '../../src/workflows/journal';
-import { PIXEL_PNG_BASE64 } from '../standIns/images';
 import { createTestScope, type TestScope } from './testScope';
-
-export function buildLogo(id: string): Logo {
-  return { id, width: 1, height: 1, pngBase64: PIXEL_PNG_BASE64 };
-}
 
 export async function exportBackupFile(scope: TestScope): Promise<Uint8Array> {
   await shareBackup(scope);

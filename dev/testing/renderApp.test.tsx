@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
+import { listStoredEntries } from './storedEntries';
 
 test('the app opens on the Home tab', async () => {
   await renderApp();
@@ -13,13 +14,12 @@ test('a signed-out app has no tabs', async () => {
   expect(screen.queryByRole('tab')).toBeNull();
 });
 
-test('seeded entries survive a relaunch', async () => {
+test('seeded entries persist across a relaunch', async () => {
   const app = await renderApp({ entries: [{ title: 'Rye' }] });
 
   await app.relaunch();
 
-  const rows = await app.database.selectFrom('entry').select('title').execute();
-  expect(rows).toEqual([{ title: 'Rye' }]);
+  expect(await listStoredEntries(app)).toMatchObject([{ title: 'Rye' }]);
 });
 
 test('the back button closes the screen that navigate opened', async () => {

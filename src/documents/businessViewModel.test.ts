@@ -1,19 +1,27 @@
-import { buildProfile } from '../../dev/sampleData/factories';
+import { buildLogo, buildProfile } from '../../dev/sampleData/factories';
 import { createBusinessViewModel } from './businessViewModel';
 
-test('joins address lines after the fourth and drops empty ones', () => {
-  const profile = buildProfile({
-    addressText: 'a\n\nb\nc\nd\ne',
-    contactLine: 'hello@example.com',
-  });
+function listDetailLines(overrides) {
+  return createBusinessViewModel(buildProfile(overrides), null).detailLines;
+}
 
-  expect(createBusinessViewModel(profile, null).detailLines).toEqual([
+test('joins address lines after the fourth', () => {
+  expect(listDetailLines({ addressText: 'a\nb\nc\nd\ne' })).toEqual([
     'a',
     'b',
     'c',
     'd, e',
-    'hello@example.com',
   ]);
+});
+
+test('drops empty address lines before it counts them', () => {
+  expect(listDetailLines({ addressText: 'a\n\nb\nc\nd' })).toEqual([...'abcd']);
+});
+
+test('the contact line follows a four-line address', () => {
+  const overrides = { addressText: 'a\nb\nc\nd', contactLine: 'e' };
+
+  expect(listDetailLines(overrides)).toEqual([...'abcde']);
 });
 
 test.each([
@@ -22,7 +30,7 @@ test.each([
   [512, 128, { width: 192, height: 48, position: 'above' }],
   [512, 1, { width: 200, height: 1, position: 'above' }],
 ])('scales a %i × %i logo to %j', (width, height, expectedLogo) => {
-  const logo = { id: 'logo', width, height, pngBase64: 'AA==' };
+  const logo = { ...buildLogo(), width, height };
 
   expect(createBusinessViewModel(buildProfile(), logo).logo).toMatchObject(
     expectedLogo,

@@ -3,7 +3,9 @@ import { createSpacer, paginateBlocks } from './pagination';
 
 const PAGE_HEIGHT = 100;
 const runningHeader = createSpacer(10);
-const blockArrays = fc.array(fc.integer({ min: 1, max: 90 }).map(createSpacer));
+const blocksArbitrary = fc.array(
+  fc.integer({ min: 1, max: 90 }).map(createSpacer),
+);
 
 function createPages(blocks) {
   return paginateBlocks(blocks, PAGE_HEIGHT, runningHeader);
@@ -11,7 +13,7 @@ function createPages(blocks) {
 
 test('keeps every block, in order', () => {
   fc.assert(
-    fc.property(blockArrays, blocks => {
+    fc.property(blocksArbitrary, blocks => {
       const outputBlocks = createPages(blocks).flat();
       expect(outputBlocks.filter(block => block !== runningHeader)).toEqual(
         blocks,
@@ -22,7 +24,7 @@ test('keeps every block, in order', () => {
 
 test('fills no page beyond pageHeight', () => {
   fc.assert(
-    fc.property(blockArrays, blocks => {
+    fc.property(blocksArbitrary, blocks => {
       for (const page of createPages(blocks)) {
         const height = page.reduce((sum, block) => sum + block.height, 0);
         expect(height).toBeLessThanOrEqual(PAGE_HEIGHT);

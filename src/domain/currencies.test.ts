@@ -39,7 +39,7 @@ describe('searchCurrencies', () => {
     ['naira', 'NGN'],
     ['cordoba', 'NIO'],
     ['RON', 'RON'],
-  ])('ranks first for "%s" %s', (query, expected) => {
+  ])('the first result for "%s" is %s', (query, expected) => {
     expect(searchCurrencies(listCurrencies(), query)[0].code).toBe(expected);
   });
 });

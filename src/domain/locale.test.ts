@@ -21,7 +21,7 @@ describe('createLocale', () => {
   it.each([
     ['US', 612],
     ['DE', 595],
-  ])('uses in %s a page width of %d points', (regionCode, expected) => {
+  ])('in %s, uses a page width of %d points', (regionCode, expected) => {
     expect(createRegionLocale(regionCode).pageSize.width).toBe(expected);
   });
 
@@ -31,7 +31,7 @@ describe('createLocale', () => {
     ['US', '2027-04-04', 'Mar 15 – Apr 4'],
     ['US', '2027-03-15', 'Mar 15'],
   ])(
-    'formats in %s the short range from March 15 to %s as %s',
+    'in %s, formats the short range from March 15 to %s as %s',
     (regionCode, end, expected) => {
       expect(
         createRegionLocale(regionCode).formatShortRange({

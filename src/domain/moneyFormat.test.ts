@@ -16,7 +16,7 @@ describe('createMoneyFormatter', () => {
     ['en-US', 'NGN', 1_234_567_890, '₦12,345,678.90'],
     ['en-US', 'KWD', 150, 'KWD\u00a01.50'],
   ])(
-    'formats in %s the %s amount %s as %s',
+    'in %s, formats the %s amount %s as %s',
     (languageTag, currency, amountMinor, expected) => {
       expect(createMoneyFormatter(languageTag, currency)(amountMinor)).toBe(
         expected,
@@ -45,7 +45,7 @@ describe('getDecimalSeparator', () => {
     ['en-US', '.'],
     ['de-DE', ','],
     ['ar-EG', '.'],
-  ])('returns for %s "%s"', (languageTag, expected) => {
+  ])('in %s, returns "%s"', (languageTag, expected) => {
     expect(getDecimalSeparator(languageTag)).toBe(expected);
   });
 });

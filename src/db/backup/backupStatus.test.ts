@@ -21,7 +21,7 @@ describe('isBackupReminderDue', () => {
     return createEntry(database, buildEntry({ date }), new Date(localTime));
   }
 
-  async function makeBackup(localTime) {
+  async function recordSharedBackup(localTime) {
     await recordExport(database, new Date(localTime));
     await recordBackup(database);
   }
@@ -34,7 +34,7 @@ describe('isBackupReminderDue', () => {
 
   it('counts from the first entry after the last backup', async () => {
     await logEntry('2027-01-01T10:00');
-    await makeBackup('2027-01-02T10:00');
+    await recordSharedBackup('2027-01-02T10:00');
     await logEntry('2027-03-01T10:00');
     expect(await isBackupReminderDue(database, '2027-03-30')).toBe(false);
     expect(await isBackupReminderDue(database, '2027-03-31')).toBe(true);
@@ -42,18 +42,18 @@ describe('isBackupReminderDue', () => {
 
   it('is not due while the last backup has every entry', async () => {
     await logEntry('2027-01-01T10:00');
-    await makeBackup('2027-01-01T11:00');
+    await recordSharedBackup('2027-01-01T11:00');
     expect(await isBackupReminderDue(database, '2027-06-01')).toBe(false);
   });
 
   it('counts an entry logged later on the day of the backup', async () => {
-    await makeBackup('2027-01-01T11:00');
+    await recordSharedBackup('2027-01-01T11:00');
     await logEntry('2027-01-01T12:00');
     expect(await isBackupReminderDue(database, '2027-01-31')).toBe(true);
   });
 
   it('counts a backdated entry once the backup is 30 days old', async () => {
-    await makeBackup('2027-01-01T11:00');
+    await recordSharedBackup('2027-01-01T11:00');
     await logEntry('2027-01-02T12:00', '2022-05-01');
     expect(await isBackupReminderDue(database, '2027-01-30')).toBe(false);
     expect(await isBackupReminderDue(database, '2027-01-31')).toBe(true);
@@ -66,7 +66,7 @@ describe('isBackupReminderDue', () => {
   });
 
   it('ignores deleted entries', async () => {
-    await makeBackup('2027-01-01T09:00');
+    await recordSharedBackup('2027-01-01T09:00');
     const { id } = await logEntry('2027-01-01T10:00');
     await deleteEntries(database, [id], new Date('2027-01-20T10:00'));
     expect(await isBackupReminderDue(database, '2027-01-31')).toBe(false);
@@ -80,7 +80,7 @@ describe('isBackupReminderDue', () => {
   });
 
   it('reads entries in storage order, without a sort', async () => {
-    await makeBackup('2027-01-01T09:00');
+    await recordSharedBackup('2027-01-01T09:00');
     const plan = await getQueryPlan(database, monitoredDatabase =>
       isBackupReminderDue(monitoredDatabase, '2027-01-31'),
     );

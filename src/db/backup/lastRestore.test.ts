@@ -3,9 +3,9 @@ import { createTestDatabase } from '../../../dev/testing/testDatabase';
 import { createEntry, updateEntry } from '../entries/entries';
 import { getLastRestore, saveLastRestore } from './lastRestore';
 
-const EARLIER = new Date('2027-03-25T09:00');
+const EARLIER_TIME = new Date('2027-03-25T09:00');
 const RESTORED_AT = new Date('2027-03-25T10:00');
-const LATER = new Date('2027-03-25T11:00');
+const LATER_TIME = new Date('2027-03-25T11:00');
 
 let database;
 
@@ -22,11 +22,11 @@ test('counts no restored entry as changed', async () => {
 });
 
 test('counts an entry that was edited since', async () => {
-  await updateEntry(database, { ...buildEntry(), id: 'restored' }, LATER);
+  await updateEntry(database, { ...buildEntry(), id: 'restored' }, LATER_TIME);
   expect((await getLastRestore(database)).changedEntryCount).toBe(1);
 });
 
 test('counts a new entry even if the clock was set back', async () => {
-  await createEntry(database, buildEntry(), EARLIER);
+  await createEntry(database, buildEntry(), EARLIER_TIME);
   expect((await getLastRestore(database)).changedEntryCount).toBe(1);
 });

@@ -1,4 +1,5 @@
 import { buildEntries, buildEntry } from '../../../dev/sampleData/factories';
+import { listStoredEntries } from '../../../dev/testing/storedEntries';
 import { createTestDatabase } from '../../../dev/testing/testDatabase';
 import { createEntry, updateEntry } from '../entries/entries';
 import { getLastImport, saveImport, undoLastImport } from './csvImport';
@@ -26,12 +27,7 @@ function importTitles(...titles) {
 }
 
 async function listTitles() {
-  const rows = await database
-    .selectFrom('entry')
-    .select('title')
-    .orderBy('sequence_number')
-    .execute();
-  return rows.map(row => row.title);
+  return (await listStoredEntries({ database })).map(entry => entry.title);
 }
 
 test('a failure in a later batch rolls back the whole import', async () => {

@@ -16,9 +16,9 @@ import {
 } from './filteredEntries';
 
 const NOW = new Date(TEST_NOW);
-const TABLE_SCAN = /^SCAN (entry|receipt|line_item)$/m;
-const ANY_SCAN = /^SCAN (entry|receipt)/m;
-const SORT = /TEMP B-TREE FOR .*ORDER BY/;
+const TABLE_SCAN_PATTERN = /^SCAN (entry|receipt|line_item)$/m;
+const ANY_SCAN_PATTERN = /^SCAN (entry|receipt)/m;
+const SORT_PATTERN = /TEMP B-TREE FOR .*ORDER BY/;
 
 /** Every subset of the four filter properties. Each matches the seeded entry. */
 const FILTERS = [
@@ -51,8 +51,8 @@ describe.each(FILTERS)('with filter %j', filter => {
     const plan = await explainOperation(listActivityEntries, filter, request);
 
     expect(plan).toContain(`entry USING INDEX ${indexName}`);
-    expect(plan).not.toMatch(TABLE_SCAN);
-    expect(plan).not.toMatch(SORT);
+    expect(plan).not.toMatch(TABLE_SCAN_PATTERN);
+    expect(plan).not.toMatch(SORT_PATTERN);
   });
 
   test('a later page seeks to its cursor and needs no sort', async () => {
@@ -64,8 +64,8 @@ describe.each(FILTERS)('with filter %j', filter => {
     const plan = await explainOperation(listActivityEntries, filter, request);
 
     expect(plan).toMatch(new RegExp(`USING INDEX ${indexName} .*date<`));
-    expect(plan).not.toMatch(ANY_SCAN);
-    expect(plan).not.toMatch(SORT);
+    expect(plan).not.toMatch(ANY_SCAN_PATTERN);
+    expect(plan).not.toMatch(SORT_PATTERN);
   });
 
   test('the day nets seek to each date', async () => {
@@ -95,7 +95,7 @@ describe('deletion', () => {
       const plan = await explainOperation(operation, ['kept'], NOW);
 
       expect(plan).toMatch(/^SEARCH .*id=\?/);
-      expect(plan).not.toMatch(ANY_SCAN);
+      expect(plan).not.toMatch(ANY_SCAN_PATTERN);
     },
   );
 
@@ -117,7 +117,7 @@ describe('deletion', () => {
     });
 
     expect(plan).toMatch(/deleted_at=\? AND (rowid|sequence_number)<\?/);
-    expect(plan).not.toMatch(SORT);
+    expect(plan).not.toMatch(SORT_PATTERN);
   });
 
   describe.each([
@@ -134,7 +134,7 @@ describe('deletion', () => {
       const plan = await explainOperation(operation, filter);
 
       expect(plan).toMatch(expectedStep);
-      expect(plan).not.toMatch(TABLE_SCAN);
+      expect(plan).not.toMatch(TABLE_SCAN_PATTERN);
     });
   });
 });

@@ -17,12 +17,12 @@ const CHANGES = {
   sale: { title: 'Order' },
 };
 let database;
-let statements;
+let databaseService;
 
 beforeEach(async () => {
   const scope = await createTestScope();
   database = scope.database;
-  statements = scope.services.database;
+  databaseService = scope.services.database;
 });
 
 async function readAllRows() {
@@ -37,10 +37,10 @@ async function expectRollbackAtEachStatement(operation) {
   const rowsBefore = await readAllRows();
   let failedStatement;
   for (let index = 0; failedStatement !== 'COMMIT'; index++) {
-    statements.statementLog.length = 0;
-    statements.failStatementAt(index);
+    databaseService.statementLog.length = 0;
+    databaseService.failStatementAt(index);
     await expect(operation()).rejects.toThrow('Simulated failure');
-    failedStatement = statements.statementLog[index].sql;
+    failedStatement = databaseService.statementLog[index].sql;
     expect(await readAllRows()).toEqual(rowsBefore);
   }
   await operation();

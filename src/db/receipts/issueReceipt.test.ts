@@ -22,7 +22,7 @@ beforeEach(async () => {
   database = await createTestDatabase({ profile: {} });
 });
 
-async function getNumber(entryId) {
+async function getReceiptNumber(entryId) {
   const { number } = (await getSale(database, entryId)).receipt;
   return number && formatReceiptNumber(number);
 }
@@ -34,7 +34,7 @@ describe('numbering', () => {
 
     await issueReceipt(database, olderDraftId, now);
 
-    expect(await getNumber(olderDraftId)).toBe('R-0002');
+    expect(await getReceiptNumber(olderDraftId)).toBe('R-0002');
   });
 
   test('does not reuse the number of a purged receipt', async () => {
@@ -44,7 +44,9 @@ describe('numbering', () => {
     const thirdId = await createIssuedReceipt(database);
     await database.deleteFrom('entry').where('id', '=', thirdId).execute();
 
-    expect(await getNumber(await createIssuedReceipt(database))).toBe('R-0004');
+    expect(await getReceiptNumber(await createIssuedReceipt(database))).toBe(
+      'R-0004',
+    );
   });
 
   test('continues from 9999 to R-10000', async () => {
@@ -53,7 +55,7 @@ describe('numbering', () => {
       .set({ last_number: 9999 })
       .execute();
 
-    expect(await getNumber(await createIssuedReceipt(database))).toBe(
+    expect(await getReceiptNumber(await createIssuedReceipt(database))).toBe(
       'R-10000',
     );
   });
@@ -75,7 +77,7 @@ describe('quota', () => {
     const entryId = await createDraftReceipt(database);
 
     expect(await issueReceipt(database, entryId, now)).toBe('quotaExceeded');
-    expect(await getNumber(entryId)).toBeNull();
+    expect(await getReceiptNumber(entryId)).toBeNull();
   });
 
   test('admits only three of four concurrent drafts', async () => {
@@ -96,7 +98,7 @@ describe('quota', () => {
     await issueReceipt(database, entryId, now);
 
     expect(await getRemainingQuota(database, TEST_TODAY)).toBe(2);
-    expect(await getNumber(entryId)).toBe('R-0001');
+    expect(await getReceiptNumber(entryId)).toBe('R-0001');
   });
 
   test('starts again in the next month', async () => {

@@ -1,4 +1,8 @@
-import { buildProfile, TEST_NOW } from '../../../dev/sampleData/factories';
+import {
+  buildLogo,
+  buildProfile,
+  TEST_NOW,
+} from '../../../dev/sampleData/factories';
 import {
   buildItem,
   createDraftReceipt,
@@ -33,7 +37,7 @@ test('a draft has the next number and the current profile', async () => {
 });
 
 test('an issued receipt keeps its details, currency and logo after a profile edit', async () => {
-  const logo = { id: 'old-logo', width: 1, height: 1, pngBase64: 'AA==' };
+  const logo = buildLogo();
   const business = buildProfile({
     addressText: '14 Mill Lane',
     contactLine: 'hello@example.com',

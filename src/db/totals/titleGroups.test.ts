@@ -53,7 +53,7 @@ describe('listTitleGroups', () => {
 });
 
 describe('findRisingCost', () => {
-  async function findAmongCosts(costs: [string, string, number][]) {
+  async function seedAndFindRisingCost(costs: [string, string, number][]) {
     const database = await createTestDatabase({
       entries: costs.map(([title, date, amountMinor]) => ({
         type: 'out',
@@ -69,7 +69,7 @@ describe('findRisingCost', () => {
   }
 
   it('ranks by the increase in money, not in percent', async () => {
-    const cost = await findAmongCosts([
+    const cost = await seedAndFindRisingCost([
       ['Stock', '2027-02-10', 1000],
       ['Stock', '2027-03-10', 1500],
       ['Bags', '2027-02-10', 10],
@@ -84,7 +84,7 @@ describe('findRisingCost', () => {
   });
 
   it('ignores a cost that is absent from the previous range', async () => {
-    const cost = await findAmongCosts([
+    const cost = await seedAndFindRisingCost([
       ['Oven', '2027-02-26', 100],
       ['Oven', '2027-03-10', 9000],
     ]);
@@ -93,7 +93,7 @@ describe('findRisingCost', () => {
   });
 
   it('ignores an unchanged cost', async () => {
-    const cost = await findAmongCosts([
+    const cost = await seedAndFindRisingCost([
       ['Rent', '2027-02-01', 650],
       ['Rent', '2027-03-01', 650],
     ]);

@@ -1,3 +1,4 @@
+import { buildDailyTotals } from '../../../dev/testing/dailyTotals';
 import { setTimeZone } from '../../../dev/testing/timeZone';
 import { computeReminderSchedule } from './schedule';
 
@@ -29,10 +30,6 @@ function listNudgeDatesThisWeek(overrides) {
     .filter(date => date <= '2027-03-28');
 }
 
-function buildDailyTotals(date, inMinor = 100n, outMinor = 0n) {
-  return { date, inMinor, outMinor, entryCount: 1 };
-}
-
 function buildNudge(date) {
   return { date, fireAt: new Date(`${date}T19:00`) };
 }
@@ -48,8 +45,8 @@ describe('nudges', () => {
 
   it('skip the dates that have an entry', () => {
     const dailyTotals = [
-      buildDailyTotals('2027-03-24'),
-      buildDailyTotals('2027-03-26'),
+      buildDailyTotals('2027-03-24', 100),
+      buildDailyTotals('2027-03-26', 100),
     ];
     expect(listNudgeDatesThisWeek({ dailyTotals })).toEqual([
       '2027-03-25',
@@ -105,10 +102,10 @@ describe('summaries', () => {
 
   it('sum only the dates of their week', () => {
     const dailyTotals = [
-      buildDailyTotals('2027-03-21', 1n),
-      buildDailyTotals('2027-03-22', 10_000n),
-      buildDailyTotals('2027-03-28', 0n, 3050n),
-      buildDailyTotals('2027-03-29', 2n),
+      buildDailyTotals('2027-03-21', 1),
+      buildDailyTotals('2027-03-22', 10_000),
+      buildDailyTotals('2027-03-28', 0, 3050),
+      buildDailyTotals('2027-03-29', 2),
     ];
     expect(computeSchedule({ dailyTotals }).summaries[0].totals).toEqual({
       inMinor: 10_000n,

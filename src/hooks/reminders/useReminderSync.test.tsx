@@ -1,5 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { signOut, signUp } from '../../../dev/testing/accountSteps';
+import {
+  expectSetup,
+  finishSetup,
+  SECOND_LOGIN,
+  signOut,
+  signUp,
+} from '../../../dev/testing/accountSteps';
 import { saveForm } from '../../../dev/testing/entryForm';
 import {
   changeInBackground,
@@ -10,9 +16,6 @@ import {
   renderAppWithReminders,
   SUMMARY_SWITCH,
 } from '../../../dev/testing/reminderSteps';
-import { fillField, pressButton } from '../../../dev/testing/userActions';
-
-const SECOND_LOGIN = { email: 'second@example.com', password: 'long password' };
 
 async function renderSyncedApp(options = {}) {
   const app = await renderAppWithReminders(options);
@@ -25,7 +28,7 @@ async function saveSale(app) {
   await saveForm();
 }
 
-test("a saved entry updates the summary and cancels today's nudge", async () => {
+test('a saved entry updates the summary', async () => {
   const app = await renderSyncedApp();
 
   await saveSale(app);
@@ -33,7 +36,18 @@ test("a saved entry updates the summary and cancels today's nudge", async () => 
   await expectPendingNotification(app, {
     title: 'You made $4.50 profit last week',
   });
-  expect(listPendingIds(app)).not.toContain('nudge-2027-03-24');
+});
+
+test("a saved entry cancels only today's nudge", async () => {
+  const app = await renderSyncedApp();
+  await expectPendingNotification(app, { id: 'nudge-2027-03-24' });
+
+  await saveSale(app);
+
+  await waitFor(() =>
+    expect(listPendingIds(app)).not.toContain('nudge-2027-03-24'),
+  );
+  expect(listPendingIds(app)).toContain('nudge-2027-03-25');
 });
 
 test('a save does not wait for the notification scheduler', async () => {
@@ -63,7 +77,7 @@ test('a sync that outlasts the session schedules nothing', async () => {
   app.setSwitches({ databaseAggregate: 'succeed' });
   // The next journal opens only after the sync's database has closed.
   await signUp(SECOND_LOGIN);
-  await screen.findByText('Set up your business');
+  await expectSetup();
 
   expect(listPendingIds(app)).toEqual([]);
 });
@@ -74,10 +88,7 @@ test("a second account gets none of the first account's reminders", async () => 
   await expectNoPendingNotifications(app);
 
   await signUp(SECOND_LOGIN);
-  await screen.findByText('Set up your business');
-  fillField('Business name', 'Corner Café');
-  await pressButton('Finish setup');
-  await screen.findByText('Log your first sale or cost');
+  await finishSetup();
   app.navigate('Tabs', { screen: 'Settings' });
 
   await expectSwitch(SUMMARY_SWITCH, false);

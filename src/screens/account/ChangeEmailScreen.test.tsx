@@ -16,7 +16,7 @@ test('returns to Account, which shows the new address', async () => {
   expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
 });
 
-test('the new address survives an offline relaunch', async () => {
+test('the new address persists across an offline relaunch', async () => {
   const app = await renderApp();
   await submitEmail(app, 'new@example.com');
   await screen.findByText('E-mail changed');

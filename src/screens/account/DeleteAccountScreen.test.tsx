@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { expectSocketCount } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { fillField, pressButton } from '../../../dev/testing/userActions';
@@ -91,7 +91,7 @@ test('a deletion elsewhere after a refusal here keeps the journal', async () => 
   expect(await hasJournal(app)).toBe(true);
 });
 
-test('says so if the journal cannot be deleted', async () => {
+test('shows an error if the journal cannot be deleted', async () => {
   const app = await openDeleteAccount();
   jest
     .spyOn(app.services.database, 'deleteDatabase')
@@ -107,7 +107,9 @@ test('the return key does not submit', async () => {
   const deleteAccount = jest.spyOn(app.services.accountsApi, 'deleteAccount');
   fillField('Your password', app.user.password);
 
-  fireEvent(screen.getByLabelText('Your password'), 'submitEditing');
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Your password'), 'submitEditing'),
+  );
 
   expect(deleteAccount).not.toHaveBeenCalled();
 });

@@ -91,7 +91,7 @@ test('a failed request keeps the message and the image', async () => {
   expect(screen.getByText('Picture attached')).toBeOnTheScreen();
 });
 
-test('leaving with an unsent message asks first', async () => {
+test('leaving with an unsent message requires a confirmation', async () => {
   await openFeedback();
 
   await pressButton('Back');

@@ -3,12 +3,14 @@ import {
   expectOpenJournal,
   expectSocketCount,
   expectWelcome,
+  finishSetup,
   openSignOutDialog,
+  SECOND_LOGIN,
   signIn,
   signOut,
 } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { fillField, pressButton } from '../../../dev/testing/userActions';
+import { pressButton } from '../../../dev/testing/userActions';
 import { BackupScreen } from '../backup/BackupScreen';
 
 test('Cancel keeps the session', async () => {
@@ -46,7 +48,7 @@ describe('sign-out', () => {
     await expectSocketCount(app, 0);
   });
 
-  test('works offline and persists across a relaunch', async () => {
+  test('while offline persists across a relaunch', async () => {
     const app = await renderApp({ switches: { isOnline: false } });
     app.accountsServer.setFailure('network_error');
 
@@ -96,16 +98,14 @@ test('a second account on the phone sees nothing of the first', async () => {
     profile: { name: 'First Bakery' },
     entries: [{ title: 'Wedding cake', amountMinor: 6950 }],
   });
-  const secondLogin = { email: 'second@example.com', password: 'second-login' };
-  app.accountsServer.createUser(secondLogin);
+
+  app.accountsServer.createUser(SECOND_LOGIN);
   app.navigate('Tabs', { screen: 'Activity' });
   await screen.findByText('Wedding cake');
   await signOut(app);
 
-  await signIn(secondLogin);
-  await screen.findByLabelText('Business name');
-  fillField('Business name', 'Corner Café');
-  await pressButton('Finish setup');
+  await signIn(SECOND_LOGIN);
+  await finishSetup();
   await screen.findByLabelText('Profit, $0.00');
   app.navigate('Tabs', { screen: 'Activity' });
   app.navigate('Tabs', { screen: 'Settings' });

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import {
+  expectSetup,
   listRequests,
   signIn,
   signUp,
@@ -17,7 +18,7 @@ async function submitSignUp(email, password = 'a long password') {
 test('a new account opens Setup without the missing-journal notice', async () => {
   await submitSignUp('new@example.com');
 
-  await screen.findByRole('heading', { name: 'Set up your business' });
+  await expectSetup();
   expect(screen.queryByRole('alert')).toBeNull();
 });
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { listRequests } from '../../../dev/testing/accountSteps';
+import { expectSetup, listRequests } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { fillField, pressButton } from '../../../dev/testing/userActions';
 
@@ -11,15 +11,11 @@ async function openFilledSignIn() {
   return app;
 }
 
-async function expectSetup() {
-  await screen.findByRole('heading', { name: 'Set up your business' });
-}
-
 function pressReturnKey() {
   fireEvent(screen.getByLabelText('Password'), 'submitEditing');
 }
 
-test('a returning user without a journal is told why', async () => {
+test('a returning user without a journal gets a notice', async () => {
   await openFilledSignIn();
 
   await pressButton('Sign in');
@@ -27,7 +23,7 @@ test('a returning user without a journal is told why', async () => {
   expect(await screen.findByText(/doesn't have it yet/)).toBeOnTheScreen();
 });
 
-test('the session survives a relaunch', async () => {
+test('the session persists across a relaunch', async () => {
   const app = await openFilledSignIn();
   await pressButton('Sign in');
   await expectSetup();

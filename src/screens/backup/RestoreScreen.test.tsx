@@ -1,6 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildEntry, TEST_NOW } from '../../../dev/sampleData/factories';
-import { buildLogo, createBackupFile } from '../../../dev/testing/backupFiles';
+import {
+  buildEntry,
+  buildLogo,
+  TEST_NOW,
+} from '../../../dev/sampleData/factories';
+import {
+  createBackupFile,
+  editSqliteFile,
+} from '../../../dev/testing/backupFiles';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { fillField, pressButton } from '../../../dev/testing/userActions';
 import { createEntry } from '../../db/entries/entries';
@@ -130,7 +137,21 @@ test('stays open while it restores', async () => {
   expect(screen.getByText('Restoring your journal')).toBeVisible();
 });
 
-test('names the cause of a refusal, and takes another file', async () => {
+test.each([
+  [/incomplete or damaged/, bytes => bytes.slice(0, 5000)],
+  [
+    /from a newer Salejot/,
+    bytes => editSqliteFile(bytes, 'PRAGMA user_version = 99'),
+  ],
+])('names the cause of the refusal %s', async (expectedTitle, editFile) => {
+  const app = await openRestore();
+
+  await pickFile(app, await editFile(await createBackupFile(BACKUP)));
+
+  expect(await screen.findByText(expectedTitle)).toBeVisible();
+});
+
+test('accepts another file after a refusal', async () => {
   const app = await openRestore();
   const bytes = await createBackupFile(BACKUP);
   await pickFile(app, bytes.slice(0, 5000));

@@ -27,13 +27,21 @@ async function renderTimedOutPurchase() {
   return app;
 }
 
-test('shows prices in the store currency, with the yearly saving', async () => {
+test('shows prices in the store currency', async () => {
   await renderPaywall({ profile: { currency: 'JPY' } });
 
   const [yearly, monthly] = await screen.findAllByRole('radio');
 
-  expect(yearly).toHaveTextContent(/Save 33%.*\$3\.33 a month.*\$39\.99/);
+  expect(yearly).toHaveTextContent(/\$3\.33 a month.*\$39\.99/);
   expect(monthly).toHaveTextContent(/\$4\.99/);
+});
+
+test('shows the yearly saving', async () => {
+  await renderPaywall();
+
+  const [yearly] = await screen.findAllByRole('radio');
+
+  expect(yearly).toHaveTextContent(/Save 33%/);
 });
 
 test('explains an exhausted receipt quota', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { listStoredEntries } from '../../../dev/testing/storedEntries';
 import { pressButton, selectOption } from '../../../dev/testing/userActions';
 
 const SHEET = 'Date,Title,Amount\n2027-03-24,Bread,10\n2027-03-23,Flour,-3.50';
@@ -21,26 +22,18 @@ async function confirmImport() {
   await screen.findByRole('heading', { name: /imported$/ });
 }
 
-function listEntries({ database }) {
-  return database
-    .selectFrom('entry')
-    .selectAll()
-    .orderBy('sequence_number')
-    .execute();
-}
-
 test('shows the totals before it saves anything', async () => {
   const app = await pickFile(SHEET);
   expect(await screen.findByText('$6.50')).toBeVisible();
-  expect(await listEntries(app)).toEqual([]);
+  expect(await listStoredEntries(app)).toEqual([]);
 });
 
 test('saves the reviewed entries', async () => {
   const app = await pickFile(SHEET);
   await confirmImport();
-  expect(await listEntries(app)).toMatchObject([
-    { title: 'Bread', type: 'in', amount_minor: 1000 },
-    { title: 'Flour', type: 'out', amount_minor: 350 },
+  expect(await listStoredEntries(app)).toMatchObject([
+    { title: 'Bread', type: 'in', amountMinor: 1000 },
+    { title: 'Flour', type: 'out', amountMinor: 350 },
   ]);
 });
 
@@ -60,8 +53,8 @@ test('asks each open question and applies the answers', async () => {
     await pressButton('Continue');
   }
   await confirmImport();
-  expect(await listEntries(app)).toMatchObject([
-    { date: '2027-04-03', type: 'out', amount_minor: 125000 },
+  expect(await listStoredEntries(app)).toMatchObject([
+    { date: '2027-04-03', type: 'out', amountMinor: 125000 },
   ]);
 });
 
@@ -82,7 +75,9 @@ test('applies a column mapping that is edited from the review', async () => {
   await selectOption('Client');
   await pressButton('Continue');
   await confirmImport();
-  expect(await listEntries(app)).toMatchObject([{ title: 'Corner Café' }]);
+  expect(await listStoredEntries(app)).toMatchObject([
+    { title: 'Corner Café' },
+  ]);
 });
 
 test('returns from the column editor to the review on Back', async () => {
@@ -104,7 +99,7 @@ test('imports the rows without a date once the owner chooses to', async () => {
   await selectOption('Use the date above');
   await pressButton('Continue');
   await confirmImport();
-  expect((await listEntries(app))[2]).toMatchObject({
+  expect((await listStoredEntries(app))[2]).toMatchObject({
     title: 'Jam',
     date: '2027-03-23',
   });
@@ -133,7 +128,7 @@ test.each([
   const app = await pickFile(SHEET, { entries: [{}] });
   await selectOption(answer);
   await confirmImport();
-  expect(await listEntries(app)).toHaveLength(entryCount);
+  expect(await listStoredEntries(app)).toHaveLength(entryCount);
 });
 
 test('allows a retry after a failed save', async () => {
@@ -143,7 +138,7 @@ test('allows a retry after a failed save', async () => {
   await screen.findByText(/Couldn't save/);
   app.setSwitches({ databaseWrite: 'succeed' });
   await confirmImport();
-  expect(await listEntries(app)).toHaveLength(2);
+  expect(await listStoredEntries(app)).toHaveLength(2);
 });
 
 test('names the fix for a file that is not UTF-8', async () => {
@@ -173,13 +168,13 @@ describe('undo', () => {
 
   test('removes the imported entries from the last step', async () => {
     await undoImport();
-    expect(await listEntries(app)).toMatchObject([{ title: 'Existing' }]);
+    expect(await listStoredEntries(app)).toMatchObject([{ title: 'Existing' }]);
   });
 
   test('works from the Spreadsheet screen after a relaunch', async () => {
     await app.relaunch();
     app.navigate('Spreadsheet');
     await undoImport();
-    expect(await listEntries(app)).toMatchObject([{ title: 'Existing' }]);
+    expect(await listStoredEntries(app)).toMatchObject([{ title: 'Existing' }]);
   });
 });

@@ -1,11 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildEntries, TEST_TODAY } from '../../../dev/sampleData/factories';
 import {
-  listStoredEntries,
-  pressKeys,
-  saveForm,
-} from '../../../dev/testing/entryForm';
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { buildEntries, TEST_TODAY } from '../../../dev/sampleData/factories';
+import { pressKeys, saveForm } from '../../../dev/testing/entryForm';
+import { findPeriodPicker } from '../../../dev/testing/periodSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { listStoredEntries } from '../../../dev/testing/storedEntries';
 import { pickDate } from '../../../dev/testing/testViews';
 import { setTimeZone } from '../../../dev/testing/timeZone';
 import {
@@ -60,6 +63,21 @@ describe('saving', () => {
     await waitFor(() => expect(screen.queryByText('Save')).toBeNull());
     expect(await listStoredEntries(app)).toHaveLength(1);
   });
+
+  it.each(['databaseWrite', 'databaseAggregate'])(
+    'stores one entry if Save is pressed again while %s is pending',
+    async operation => {
+      const app = await openForm();
+      fillForm();
+      app.setSwitches({ [operation]: 'hang' });
+      const saveButton = screen.getByRole('button', { name: 'Save' });
+      await userEvent.press(saveButton);
+      await userEvent.press(saveButton);
+      app.setSwitches({ [operation]: 'succeed' });
+      await screen.findByText('Top sources');
+      expect(await listStoredEntries(app)).toHaveLength(1);
+    },
+  );
 
   it('keeps an entry that is identical to an earlier one', async () => {
     const app = await openForm({
@@ -154,6 +172,17 @@ describe('date', () => {
     expect(await listStoredEntries(app)).toMatchObject([
       { date: '2027-02-01' },
     ]);
+  });
+
+  it("counts 1 February in February's totals west of UTC", async () => {
+    setTimeZone('America/Chicago');
+    await openForm({ switches: { now: '2027-02-10T09:00' } });
+    fillForm();
+    await pressButton('Date: Today');
+    await pickDate('2027-02-01');
+    await saveForm();
+    await screen.findByRole('button', { name: 'Money in, $4.50' });
+    expect(await findPeriodPicker('This month')).toBeVisible();
   });
 
   it('defaults to the local date east of UTC', async () => {

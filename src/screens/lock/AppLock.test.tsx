@@ -2,6 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import {
   expectOpenJournal,
+  expectSetup,
+  SECOND_LOGIN,
   signIn,
   signUp,
 } from '../../../dev/testing/accountSteps';
@@ -97,18 +99,25 @@ describe('after the background', () => {
     await expectLocked();
   });
 
-  it('hides a form and keeps its input', async () => {
+  it('hides a form, with its input, until it is unlocked', async () => {
     const app = await renderUnlockedApp();
     app.navigate('AddEntry');
     fillField('Title', 'Flour');
-    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
 
     await expireLockTimeout(app);
     expect(screen.queryByLabelText('Title')).toBeNull();
-    expect(dismissKeyboard).toHaveBeenCalled();
-    await unlockApp(app);
 
+    await unlockApp(app);
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Flour');
+  });
+
+  it('dismisses the keyboard', async () => {
+    const app = await renderUnlockedApp();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await expireLockTimeout(app);
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   it('hides a sheet and keeps the back button from closing it', async () => {
@@ -184,8 +193,8 @@ describe('a password sign-in', () => {
 test('the lock of one account does not apply to another', async () => {
   const app = await renderAppWithLock('cancel');
   await signOutFromLock();
-  await signUp({ email: 'second@example.com', password: 'long password' });
-  await screen.findByText('Set up your business');
+  await signUp(SECOND_LOGIN);
+  await expectSetup();
 
   await app.relaunch();
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { PIXEL_PNG_BASE64 } from '../../../dev/standIns/images';
+import { buildLogo } from '../../../dev/sampleData/factories';
 import { saveForm } from '../../../dev/testing/entryForm';
 import { renderApp } from '../../../dev/testing/renderApp';
 import {
@@ -9,7 +9,7 @@ import {
 } from '../../../dev/testing/userActions';
 import { getBusinessProfile } from '../../db/profile/businessProfile';
 
-const LOGO = { id: 'logo-1', width: 1, height: 1, pngBase64: PIXEL_PNG_BASE64 };
+const LOGO = buildLogo();
 
 async function openProfile(options) {
   const app = await renderApp(options);
@@ -25,7 +25,7 @@ async function selectEuro() {
 }
 
 describe('BusinessProfileScreen', () => {
-  it('changes the currency of an empty journal without a question', async () => {
+  it('changes the currency of an empty journal without a confirmation', async () => {
     const app = await openProfile();
     await selectEuro();
     await saveForm();

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { finishSetup } from '../../../dev/testing/accountSteps';
+import { registerCleanup } from '../../../dev/testing/cleanup';
 import { renderApp } from '../../../dev/testing/renderApp';
 import {
   fillField,
@@ -8,32 +10,28 @@ import {
 import { getBusinessProfile } from '../../db/profile/businessProfile';
 import { getLogo } from '../../db/profile/logos';
 
-const HANGING_RESIZE_TIMEOUT_MS = 15_000;
-
-async function finishSetup() {
-  fillField('Business name', ' Corner Café ');
-  await pressButton('Finish setup');
-  await screen.findByText(
-    'Log your first sale or cost',
-    {},
-    { timeout: HANGING_RESIZE_TIMEOUT_MS },
-  );
-}
+const PHOTO_NOTICE = /couldn't use that photo/;
 
 describe('SetupScreen', () => {
+  it('stores the trimmed name, and null for each optional field', async () => {
+    const app = await renderApp({ profile: null });
+    await finishSetup(' Corner Café ');
+    expect(await getBusinessProfile(app.database)).toEqual({
+      name: 'Corner Café',
+      currency: 'USD',
+      contactLine: null,
+      addressText: null,
+      logoId: null,
+    });
+  });
+
   it('defaults the currency to that of the region', async () => {
     const app = await renderApp({
       profile: null,
       switches: { locale: 'en-NG' },
     });
     await finishSetup();
-    expect(await getBusinessProfile(app.database)).toEqual({
-      name: 'Corner Café',
-      currency: 'NGN',
-      contactLine: null,
-      addressText: null,
-      logoId: null,
-    });
+    expect((await getBusinessProfile(app.database)).currency).toBe('NGN');
   });
 
   it('requires a business name', async () => {
@@ -62,13 +60,24 @@ describe('SetupScreen', () => {
     });
   });
 
-  it.each(['fail', 'hang'])(
-    'completes with a notice when the resize outcome is %s',
-    async imageResize => {
-      await renderApp({ profile: null, switches: { imageResize } });
-      await pressButton('Add a logo');
-      await finishSetup();
-      expect(await screen.findByText(/couldn't use that photo/)).toBeVisible();
-    },
-  );
+  it('completes with a notice if the resize fails', async () => {
+    await renderApp({ profile: null, switches: { imageResize: 'fail' } });
+    await pressButton('Add a logo');
+    await finishSetup();
+    expect(await screen.findByText(PHOTO_NOTICE)).toBeVisible();
+  });
+
+  it('completes with a notice after 4 seconds if the resize hangs', async () => {
+    await renderApp({ profile: null, switches: { imageResize: 'hang' } });
+    await pressButton('Add a logo');
+    fillField('Business name', 'Corner Café');
+    jest.useFakeTimers();
+    registerCleanup(jest.useRealTimers);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Finish setup' }));
+    await act(() => jest.advanceTimersByTimeAsync(4000));
+
+    await screen.findByText('Log your first sale or cost');
+    expect(await screen.findByText(PHOTO_NOTICE)).toBeVisible();
+  });
 });

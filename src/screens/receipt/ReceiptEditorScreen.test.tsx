@@ -9,15 +9,9 @@ import {
   renderNewReceipt,
   renderReceiptScreen,
 } from '../../../dev/testing/receiptSteps';
+import { listStoredEntries } from '../../../dev/testing/storedEntries';
 import { pickDate } from '../../../dev/testing/testViews';
 import { fillField, pressButton } from '../../../dev/testing/userActions';
-
-function listEntries(app) {
-  return app.database
-    .selectFrom('entry')
-    .select(['title', 'amount_minor as amountMinor'])
-    .execute();
-}
 
 describe('saving', () => {
   test('logs the typed amount under the fallback title', async () => {
@@ -26,7 +20,7 @@ describe('saving', () => {
 
     await openPreview();
 
-    expect(await listEntries(app)).toEqual([
+    expect(await listStoredEntries(app)).toMatchObject([
       { title: 'Sale', amountMinor: 1250 },
     ]);
   });
@@ -40,7 +34,7 @@ describe('saving', () => {
     fillField('Log this sale as', 'Cake order');
     await openPreview();
 
-    expect(await listEntries(app)).toEqual([
+    expect(await listStoredEntries(app)).toMatchObject([
       { title: 'Cake order', amountMinor: 500 },
     ]);
   });
@@ -54,7 +48,7 @@ describe('saving', () => {
     fireEvent.press(previewButton);
 
     await screen.findByText('Draft');
-    expect(await listEntries(app)).toHaveLength(1);
+    expect(await listStoredEntries(app)).toHaveLength(1);
   });
 
   test('a failed save shows a message and keeps the values', async () => {
@@ -100,11 +94,13 @@ describe('amount confirmation', () => {
         name: /^(Preview|Share as PDF)$/,
         busy: false,
       });
-      expect(await listEntries(app)).toEqual([{ title: 'Bread', amountMinor }]);
+      expect(await listStoredEntries(app)).toMatchObject([
+        { title: 'Bread', amountMinor },
+      ]);
     },
   );
 
-  test('a new amount on an issued receipt asks first', async () => {
+  test('a new amount on an issued receipt requires a confirmation', async () => {
     await renderReceiptScreen('ReceiptEditor', createIssuedReceipt);
     fillField('Amount', '12');
 
@@ -124,7 +120,7 @@ describe('discard guard', () => {
     await pressButton('Back');
   }
 
-  test('a saved form closes without a question', async () => {
+  test('a saved form closes without a confirmation', async () => {
     await returnFromPreview();
 
     await pressButton('Back');
@@ -134,7 +130,7 @@ describe('discard guard', () => {
     ).toBeVisible();
   });
 
-  test('a change after a save asks before closing', async () => {
+  test('a change after a save requires a confirmation to close', async () => {
     await returnFromPreview();
     fillField('Item 1 quantity', '3');
 

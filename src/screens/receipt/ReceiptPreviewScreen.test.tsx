@@ -10,19 +10,12 @@ import {
   renderReceiptScreen,
 } from '../../../dev/testing/receiptSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { expectSharedFile } from '../../../dev/testing/sharedFiles';
 import { fillField, pressButton } from '../../../dev/testing/userActions';
 import { PaywallScreen } from '../billing/PaywallScreen';
 
 function renderDraft(options) {
   return renderReceiptScreen('ReceiptPreview', createDraftReceipt, options);
-}
-
-async function expectSharedPdf(app, fileName) {
-  await waitFor(() =>
-    expect(app.services.sharing.sharedFiles).toMatchObject([
-      { fileName, mimeType: 'application/pdf' },
-    ]),
-  );
 }
 
 test('a draft shows the next number and uses no quota', async () => {
@@ -38,13 +31,13 @@ test('the first share issues the draft', async () => {
 
   await pressButton('Share as PDF');
 
-  await expectSharedPdf(app, 'Receipt-R-0001.pdf');
+  await expectSharedFile(app, 'Receipt-R-0001.pdf');
   expect(await screen.findByText(/^2 of 3 free receipts left/)).toBeVisible();
   expect(screen.queryByText('Draft')).toBeNull();
 });
 
 test.each(['databaseWrite', 'render', 'share'])(
-  'Retry after a %s failure uses one receipt in all',
+  'Retry after a %s failure uses the quota once',
   async switchName => {
     const app = await renderDraft();
     app.setSwitches({ [switchName]: 'fail' });
@@ -54,7 +47,7 @@ test.each(['databaseWrite', 'render', 'share'])(
 
     await pressButton('Retry');
 
-    await expectSharedPdf(app, 'Receipt-R-0001.pdf');
+    await expectSharedFile(app, 'Receipt-R-0001.pdf');
     expect(await screen.findByText(/^2 of 3 free receipts left/)).toBeVisible();
   },
 );
@@ -80,13 +73,13 @@ test('an issued receipt is shared again when the quota is exhausted', async () =
 
   await pressButton('Share as PDF');
 
-  await expectSharedPdf(app, 'Receipt-R-0003.pdf');
+  await expectSharedFile(app, 'Receipt-R-0003.pdf');
 });
 
 test('Pro shows neither the app mark nor the quota', async () => {
   const app = await renderDraft({ isPro: true });
   await pressButton('Share as PDF');
-  await expectSharedPdf(app, 'Receipt-R-0001.pdf');
+  await expectSharedFile(app, 'Receipt-R-0001.pdf');
 
   expect(screen.queryByText('Made with Salejot')).toBeNull();
   expect(screen.queryByText(/free receipts/)).toBeNull();

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { expectRowTitles } from '../../../dev/testing/activitySteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { listStoredEntries } from '../../../dev/testing/storedEntries';
 import { pressButton } from '../../../dev/testing/userActions';
 import { deleteEntries } from '../../db/entries/deletion';
 import { listFilteredEntryIds } from '../../db/entries/filteredEntries';
@@ -109,9 +110,7 @@ describe('purging', () => {
     await pressButton('Delete for good');
 
     await screen.findByText('Nothing deleted');
-    expect(
-      await app.database.selectFrom('entry').selectAll().execute(),
-    ).toEqual([]);
+    expect(await listStoredEntries(app)).toEqual([]);
   });
 
   test('a declined confirmation purges nothing', async () => {
@@ -120,9 +119,7 @@ describe('purging', () => {
     await pressButton('Delete all');
     await pressButton('Cancel');
 
-    expect(
-      await app.database.selectFrom('entry').selectAll().execute(),
-    ).toHaveLength(3);
+    expect(await listStoredEntries(app)).toHaveLength(3);
   });
 
   test('an entry is purged at a launch 30 days after its deletion', async () => {

@@ -1,18 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildEntries } from '../../../dev/sampleData/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { expectSharedFile } from '../../../dev/testing/sharedFiles';
 import { pressButton, selectOption } from '../../../dev/testing/userActions';
 
 async function renderExport(options, range) {
   const app = await renderApp({ isPro: true, ...options });
   app.navigate('StatementExport', { range });
   return app;
-}
-
-function expectSharedFile(app, fileName) {
-  return waitFor(() =>
-    expect(app.services.sharing.sharedFiles).toMatchObject([{ fileName }]),
-  );
 }
 
 test('shares the statement of the selected range', async () => {

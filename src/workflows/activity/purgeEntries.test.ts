@@ -1,40 +1,27 @@
 import {
-  buildEntry,
+  buildLogo,
   buildProfile,
   TEST_NOW,
 } from '../../../dev/sampleData/factories';
-import { PIXEL_PNG_BASE64 } from '../../../dev/standIns/images';
+import {
+  buildItem,
+  createIssuedReceipt,
+} from '../../../dev/sampleData/receiptFactories';
 import { createTestScope } from '../../../dev/testing/testScope';
 import { deleteEntries } from '../../db/entries/deletion';
 import { saveBusinessProfile } from '../../db/profile/businessProfile';
-import { issueReceipt } from '../../db/receipts/issueReceipt';
-import { saveReceipt } from '../../db/receipts/saveReceipt';
 import { getLogoFileUri } from '../profile/logoFiles';
 import { purgeEntries } from './purgeEntries';
 
 const NOW = new Date(TEST_NOW);
-const LOGO = { id: 'logo', width: 1, height: 1, pngBase64: PIXEL_PNG_BASE64 };
+const LOGO = buildLogo();
 const TABLES = ['entry', 'receipt', 'line_item', 'recent_title', 'logo'];
-const ITEMS = [
-  {
-    description: 'Bread',
-    quantityThousandths: 1000,
-    unitPriceMinor: 1000,
-    totalMinor: 1000,
-  },
-];
 
 /** The deleted sale's receipt is the only remaining user of `LOGO`. */
 async function createScopeWithDeletedSale() {
   const scope = await createTestScope({ logo: LOGO });
   const { database } = scope;
-  const receipt = { customerName: null, showNote: false, items: ITEMS };
-  const entryId = await saveReceipt(
-    database,
-    { sale: buildEntry(), receipt },
-    NOW,
-  );
-  await issueReceipt(database, entryId, NOW);
+  const entryId = await createIssuedReceipt(database, { items: [buildItem()] });
   await saveBusinessProfile(database, buildProfile({ logoId: null }));
   await deleteEntries(database, [entryId], NOW);
   return scope;

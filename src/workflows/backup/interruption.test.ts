@@ -1,6 +1,6 @@
+import { buildLogo } from '../../../dev/sampleData/factories';
 import { buildItem } from '../../../dev/sampleData/receiptFactories';
 import {
-  buildLogo,
   exportBackupFile,
   previewFile,
   readJournalRows,
@@ -12,12 +12,12 @@ import { openJournalDatabase } from '../../db/openJournalDatabase';
 import { restoreBackup, undoRestore } from './restoreBackup';
 
 /** Three journals: the phone's snapshot, its current one and the picked one. */
-let previous;
-let current;
-let picked;
+let previousBackup;
+let currentBackup;
+let pickedBackup;
 
 beforeEach(async () => {
-  [previous, current, picked] = await Promise.all(
+  [previousBackup, currentBackup, pickedBackup] = await Promise.all(
     ['Previous', 'Current', 'Picked'].map(createBackup),
   );
 });
@@ -34,22 +34,22 @@ async function createBackup(name) {
   };
 }
 
-async function createPhone() {
+async function createStagedScope() {
   const scope = await createTestScope({ profile: null });
-  await restoreFile(scope, previous.bytes);
-  await restoreFile(scope, current.bytes);
-  await previewFile(scope, picked.bytes);
+  await restoreFile(scope, previousBackup.bytes);
+  await restoreFile(scope, currentBackup.bytes);
+  await previewFile(scope, pickedBackup.bytes);
   scope.services.database.statementLog.length = 0;
   return scope;
 }
 
-function restorePicked(scope) {
+function restorePickedBackup(scope) {
   return restoreBackup(scope, 1);
 }
 
 /** Returns each statement's index, and whether it follows the COMMIT. */
 async function listSteps(operation) {
-  const scope = await createPhone();
+  const scope = await createStagedScope();
   await operation(scope);
   const statements = scope.services.database.statementLog.map(({ sql }) => sql);
   const commitIndex = statements.indexOf('COMMIT');
@@ -64,8 +64,8 @@ async function listSteps(operation) {
  * Simulates the end of the process: no statement runs from `statementIndex`
  * on, not even a ROLLBACK. Returns the scope of the next launch.
  */
-async function terminateAt(statementIndex, operation) {
-  const scope = await createPhone();
+async function terminateAtStatement(statementIndex, operation) {
+  const scope = await createStagedScope();
   const service = scope.services.database;
   service.failStatements({
     test: () => service.statementLog.length > statementIndex,
@@ -84,49 +84,51 @@ async function expectJournal({ database }, expectedJournal) {
 }
 
 test('a restore terminated at any statement leaves a whole journal and its snapshot', async () => {
-  for (const { index, isCommitted } of await listSteps(restorePicked)) {
-    const scope = await terminateAt(index, restorePicked);
-    await expectJournal(scope, isCommitted ? picked : current);
+  for (const { index, isCommitted } of await listSteps(restorePickedBackup)) {
+    const scope = await terminateAtStatement(index, restorePickedBackup);
+    await expectJournal(scope, isCommitted ? pickedBackup : currentBackup);
 
     await undoRestore(scope);
-    await expectJournal(scope, isCommitted ? current : previous);
+    await expectJournal(scope, isCommitted ? currentBackup : previousBackup);
   }
 });
 
 test('an undo terminated at any statement leaves a whole journal', async () => {
   for (const { index, isCommitted } of await listSteps(undoRestore)) {
-    const scope = await terminateAt(index, undoRestore);
-    await expectJournal(scope, isCommitted ? previous : current);
+    const scope = await terminateAtStatement(index, undoRestore);
+    await expectJournal(scope, isCommitted ? previousBackup : currentBackup);
   }
 });
 
 test('a restore can be repeated after a statement fails before the commit', async () => {
-  const steps = await listSteps(restorePicked);
-  const scope = await createPhone();
+  const steps = await listSteps(restorePickedBackup);
+  const scope = await createStagedScope();
   for (const { index } of steps.filter(step => !step.isCommitted)) {
     scope.services.database.failStatementAt(index);
-    await expect(restorePicked(scope)).rejects.toThrow(/Simulated failure/);
-    await expectJournal(scope, current);
+    await expect(restorePickedBackup(scope)).rejects.toThrow(
+      /Simulated failure/,
+    );
+    await expectJournal(scope, currentBackup);
   }
 
-  await restorePicked(scope);
+  await restorePickedBackup(scope);
 
-  await expectJournal(scope, picked);
+  await expectJournal(scope, pickedBackup);
 });
 
 test('a restore resolves if a statement fails after the commit', async () => {
-  const steps = await listSteps(restorePicked);
+  const steps = await listSteps(restorePickedBackup);
   for (const { index } of steps.filter(step => step.isCommitted)) {
-    const scope = await createPhone();
+    const scope = await createStagedScope();
     scope.services.database.failStatementAt(index);
-    await restorePicked(scope);
-    await expectJournal(scope, picked);
+    await restorePickedBackup(scope);
+    await expectJournal(scope, pickedBackup);
   }
 });
 
 test('a restore replaces nothing if the snapshot cannot be written', async () => {
-  const scope = await createPhone();
+  const scope = await createStagedScope();
   scope.setSwitches({ fileWrite: 'fail' });
-  await expect(restorePicked(scope)).rejects.toThrow('fileWrite');
-  await expectJournal(scope, current);
+  await expect(restorePickedBackup(scope)).rejects.toThrow('fileWrite');
+  await expectJournal(scope, currentBackup);
 });

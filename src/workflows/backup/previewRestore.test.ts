@@ -62,14 +62,14 @@ describe('preview', () => {
 });
 
 describe('refusal', () => {
-  const editWith = sql => bytes => editSqliteFile(bytes, sql);
+  const createSqlEdit = sql => bytes => editSqliteFile(bytes, sql);
 
   it.each([
     ['a file of 0 bytes', 'empty', () => ''],
     [
       'a journal without a profile',
       'empty',
-      editWith('DELETE FROM business_profile'),
+      createSqlEdit('DELETE FROM business_profile'),
     ],
     ['a CSV file', 'notBackup', () => 'Date,Title,Amount\n'.repeat(20)],
     [
@@ -88,23 +88,27 @@ describe('refusal', () => {
       'damaged',
       bytes => bytes.fill(0, -PAGE_SIZE),
     ],
-    ['a receipt without its entry', 'damaged', editWith('DELETE FROM entry')],
+    [
+      'a receipt without its entry',
+      'damaged',
+      createSqlEdit('DELETE FROM entry'),
+    ],
     [
       'a negative amount',
       'damaged',
-      editWith(
+      createSqlEdit(
         'PRAGMA ignore_check_constraints = ON; UPDATE entry SET amount_minor = -1',
       ),
     ],
     [
       'a newer schema version',
       'newerVersion',
-      editWith('PRAGMA user_version = 99'),
+      createSqlEdit('PRAGMA user_version = 99'),
     ],
   ])(
     'refuses %s as %s, and changes nothing',
-    async (_, errorCode, toContent) => {
-      const content = await toContent(
+    async (_, errorCode, editFile) => {
+      const content = await editFile(
         await createBackupFile({ receipts: [{}] }),
       );
       const scope = await createTestScope({ entries: [{}] });

@@ -1,6 +1,9 @@
-import { TEST_NOW, TEST_TODAY } from '../../../dev/sampleData/factories';
 import {
   buildLogo,
+  TEST_NOW,
+  TEST_TODAY,
+} from '../../../dev/sampleData/factories';
+import {
   createBackupFile,
   listStoredFiles,
   previewFile,

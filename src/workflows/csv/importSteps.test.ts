@@ -45,7 +45,7 @@ function listEntries({ database }) {
 }
 
 describe('an exported file', () => {
-  const userText = fc.string({
+  const textArbitrary = fc.string({
     unit: fc.oneof(
       fc.constantFrom(...'"\',;|\t\n =+-@0', 'Total', 'Date', 'e\u0301'),
       fc
@@ -53,16 +53,16 @@ describe('an exported file', () => {
         .filter(text => !text.includes('\ufffd')),
     ),
   });
-  const entry = fc.record({
+  const entryArbitrary = fc.record({
     type: fc.constantFrom('in', 'out'),
     amountMinor: fc.integer({ min: 1, max: MAX_AMOUNT_MINOR }),
-    title: userText.map(text => parseTitle(text).title).filter(Boolean),
-    note: userText.map(text => parseNote(text).note),
+    title: textArbitrary.map(text => parseTitle(text).title).filter(Boolean),
+    note: textArbitrary.map(text => parseNote(text).note),
     date: fc
       .nat(countDays(SUPPORTED_DATE_RANGE) - 1)
       .map(dayCount => addDaysToDate(SUPPORTED_DATE_RANGE.start, dayCount)),
   });
-  const amountFormat = fc.record({
+  const formatArbitrary = fc.record({
     decimalSeparator: fc.constantFrom('.', ','),
     fractionDigitCount: fc.constantFrom(0, 2),
   });
@@ -71,8 +71,8 @@ describe('an exported file', () => {
     const scope = await createTestScope();
     await fc.assert(
       fc.asyncProperty(
-        fc.array(entry, { minLength: 1 }),
-        amountFormat,
+        fc.array(entryArbitrary, { minLength: 1 }),
+        formatArbitrary,
         async (entries, format) => {
           await insertEntries(scope.database, entries, new Date(0));
           const storedEntries = await listEntries(scope);
@@ -164,7 +164,8 @@ test.each(['latin1', 'utf16le'])('refuses a file in %s', async encoding => {
 test('deletes the cached copy of the file', async () => {
   const scope = await createTestScope();
   await openContent(scope, HEADER + BREAD_ROW);
-  expect(await scope.services.files.listFiles()).toEqual([]);
+  const { files } = scope.services;
+  expect(await files.listFiles(files.cacheDirectory)).toEqual([]);
 });
 
 test('lets timers run between any two progress reports', async () => {

@@ -21,7 +21,6 @@ import { refreshOverview } from './refreshOverview';
 
 const NOW = new Date(TEST_NOW);
 const CALENDAR: Calendar = { today: TEST_TODAY, weekStartsOn: 1 };
-const PROPERTY_TIMEOUT_MS = 120_000;
 const TITLES = [
   'Rice',
   'RICE',
@@ -174,36 +173,32 @@ function expectOverviewToMatch(
   });
 }
 
-it(
-  'matches an in-memory model after each add, edit, delete and undo',
-  async () => {
-    const scope = await createTestScope();
-    const stepsArbitrary = fc.array(stepArbitrary, {
-      maxLength: 60,
-      size: 'max',
-    });
+it('matches an in-memory model after each add, edit, delete and undo', async () => {
+  const scope = await createTestScope();
+  const stepsArbitrary = fc.array(stepArbitrary, {
+    maxLength: 60,
+    size: 'max',
+  });
 
-    await fc.assert(
-      fc.asyncProperty(stepsArbitrary, async steps => {
-        await scope.database.deleteFrom('entry').execute();
-        const model: Model = { entries: [] };
-        for (const step of steps) {
-          await applyStep(scope, model, step);
+  await fc.assert(
+    fc.asyncProperty(stepsArbitrary, async steps => {
+      await scope.database.deleteFrom('entry').execute();
+      const model: Model = { entries: [] };
+      for (const step of steps) {
+        await applyStep(scope, model, step);
 
-          const liveEntries = listLiveEntries(model);
-          const overview = await refreshOverview(scope, {
-            selectedPeriod: { kind: step.periodKind },
-            calendar: CALENDAR,
-          });
-          expect(overview.status).toBe('current');
-          expectOverviewToMatch(overview as CurrentOverview, liveEntries);
-          expect(await getDayNets(scope.database, {}, DATES)).toEqual(
-            calculateExpectedDayNets(liveEntries),
-          );
-        }
-      }),
-      { numRuns: 30 },
-    );
-  },
-  PROPERTY_TIMEOUT_MS,
-);
+        const liveEntries = listLiveEntries(model);
+        const overview = await refreshOverview(scope, {
+          selectedPeriod: { kind: step.periodKind },
+          calendar: CALENDAR,
+        });
+        expect(overview.status).toBe('current');
+        expectOverviewToMatch(overview as CurrentOverview, liveEntries);
+        expect(await getDayNets(scope.database, {}, DATES)).toEqual(
+          calculateExpectedDayNets(liveEntries),
+        );
+      }
+    }),
+    { numRuns: 30 },
+  );
+});

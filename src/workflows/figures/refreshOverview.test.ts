@@ -15,7 +15,6 @@ const REQUEST: PeriodRequest = {
   selectedPeriod: null,
   calendar: { today: TEST_TODAY, weekStartsOn: 1 },
 };
-const LARGE_JOURNAL_TIMEOUT_MS = 120_000;
 
 function listStoredRows({ database }: TestScope) {
   return database.selectFrom('period_totals').selectAll().execute();
@@ -41,22 +40,18 @@ describe('a successful aggregate', () => {
     ]);
   });
 
-  it(
-    'is exact beyond 2^53 minor units',
-    async () => {
-      const entries = buildEntries(100_000, () => ({
-        amountMinor: MAX_AMOUNT_MINOR,
-      }));
-      const scope = await createTestScope({
-        entries: [...entries, { amountMinor: 1 }],
-      });
+  it('is exact beyond 2^53 minor units', async () => {
+    const entries = buildEntries(100_000, () => ({
+      amountMinor: MAX_AMOUNT_MINOR,
+    }));
+    const scope = await createTestScope({
+      entries: [...entries, { amountMinor: 1 }],
+    });
 
-      const { figures } = await refreshOverview(scope, REQUEST);
+    const { figures } = await refreshOverview(scope, REQUEST);
 
-      expect(figures?.inMinor).toBe(9_999_999_999_900_001n);
-    },
-    LARGE_JOURNAL_TIMEOUT_MS,
-  );
+    expect(figures?.inMinor).toBe(9_999_999_999_900_001n);
+  });
 
   it('counts a future entry in the totals but not in the comparison', async () => {
     const scope = await createTestScope({
@@ -85,6 +80,14 @@ describe('a successful aggregate', () => {
       status: 'current',
       figures: { inMinor: 500n },
     });
+  });
+
+  it('reports a failed cache write', async () => {
+    const scope = await createTestScope({ entries: [{}] });
+    scope.setSwitches({ databaseWrite: 'fail' });
+
+    await refreshOverview(scope, REQUEST);
+
     expect(scope.services.crashReporter.reportedErrors).toHaveLength(1);
   });
 });

@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildLogo } from '../../../../dev/sampleData/factories';
 import { createDraftReceipt } from '../../../../dev/sampleData/receiptFactories';
-import { PIXEL_PNG_BASE64 } from '../../../../dev/standIns/images';
 import { renderReceiptScreen } from '../../../../dev/testing/receiptSteps';
+import { expectSharedFile } from '../../../../dev/testing/sharedFiles';
 import { pressButton } from '../../../../dev/testing/userActions';
-
-const logo = { id: 'logo', width: 1, height: 1, pngBase64: PIXEL_PNG_BASE64 };
 
 /** The native events that a capture waits for. Jest fires none by itself. */
 const RENDER_EVENTS = {
@@ -14,7 +13,9 @@ const RENDER_EVENTS = {
 };
 
 function renderDraft() {
-  return renderReceiptScreen('ReceiptPreview', createDraftReceipt, { logo });
+  return renderReceiptScreen('ReceiptPreview', createDraftReceipt, {
+    logo: buildLogo(),
+  });
 }
 
 function fireRenderEvents(omittedName) {
@@ -23,14 +24,6 @@ function fireRenderEvents(omittedName) {
       fireRenderEvent();
     }
   }
-}
-
-async function expectSharedImage(app) {
-  await waitFor(() =>
-    expect(app.services.sharing.sharedFiles).toMatchObject([
-      { fileName: 'Receipt-R-0001.png', mimeType: 'image/png' },
-    ]),
-  );
 }
 
 test.each(Object.keys(RENDER_EVENTS))(
@@ -46,7 +39,7 @@ test.each(Object.keys(RENDER_EVENTS))(
 
     RENDER_EVENTS[eventName]();
 
-    await expectSharedImage(app);
+    await expectSharedFile(app, 'Receipt-R-0001.png', 'image/png');
   },
 );
 
@@ -81,5 +74,5 @@ test('Retry after a failed capture shares the same receipt as an image', async (
 
   await pressButton('Retry');
 
-  await expectSharedImage(app);
+  await expectSharedFile(app, 'Receipt-R-0001.png', 'image/png');
 });

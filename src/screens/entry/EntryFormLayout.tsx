@@ -15,6 +15,7 @@ import { EntryHeader } from './EntryHeader';
 import { LockedAmount } from './LockedAmount';
 import { TitleField } from './TitleField';
 import { TypeToggle } from './TypeToggle';
+import { useDefaultDateSync } from './useDefaultDateSync';
 
 interface EntryFormLayoutProps {
   heading: string;
@@ -35,6 +36,7 @@ function EntryFormContent({
   const dispatch = useAppDispatch();
   const isNewEntry = storedEntry === undefined;
   const [isKeypadOpen, setIsKeypadOpen] = useState(isNewEntry);
+  useDefaultDateSync(isNewEntry);
 
   // The snackbar of the previous entry would cover the keypad.
   useEffect(() => {

@@ -100,7 +100,7 @@ export function ReceiptForm({
           actions={<TotalBar context={context} />}
           actionBarColor="surface"
           keyboardOffset={SUGGESTION_ROW_HEIGHT}>
-          <ReceiptFormFields />
+          <ReceiptFormFields isNewSale={storedSale === null} />
           <FormSpy
             subscription={{ dirty: true }}
             onChange={({ dirty = false }) => setIsDirty(dirty)}

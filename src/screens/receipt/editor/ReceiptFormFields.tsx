@@ -10,11 +10,16 @@ import {
   type ReceiptFormValues,
 } from '../../../domain/receipt/receiptForm';
 import { useMoney } from '../../../hooks/locale/useMoney';
+import { useDefaultDateSync } from '../../entry/useDefaultDateSync';
 import { CustomerAndDateFields } from './CustomerAndDateFields';
 import { ItemList } from './ItemList';
 import { NoteField } from './NoteField';
 
-export function ReceiptFormFields(): ReactNode {
+export function ReceiptFormFields({
+  isNewSale,
+}: {
+  isNewSale: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useMoney();
   const { items } = useFormState<ReceiptFormValues>({
@@ -22,6 +27,7 @@ export function ReceiptFormFields(): ReactNode {
   }).values;
   // Stays registered while hidden: Final Form resets a field that mounts again.
   const amountField = useFormField<string>('amountText');
+  useDefaultDateSync(isNewSale);
 
   return (
     <>

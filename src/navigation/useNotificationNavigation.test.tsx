@@ -1,5 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
+import { saveForm } from '../../dev/testing/entryForm';
+import {
+  findPeriodPicker,
+  pressPeriodOption,
+} from '../../dev/testing/periodSteps';
+import { openPreview } from '../../dev/testing/receiptSteps';
 import { renderApp } from '../../dev/testing/renderApp';
+import { pickDate } from '../../dev/testing/testViews';
 import { fillField, pressButton } from '../../dev/testing/userActions';
 
 const NUDGE_TARGET = { screen: 'addEntry' };
@@ -26,6 +33,59 @@ test('a summary opens Insights for its week from a pushed screen', async () => {
   expect(
     await screen.findByRole('button', { name: /^Period: Mar 14.*20/ }),
   ).toBeVisible();
+});
+
+describe('after a summary has selected its week', () => {
+  const SALE = { title: 'Rye', amountMinor: 450 };
+
+  async function openSummary() {
+    const app = await renderApp();
+    pressNotification(app, SUMMARY_TARGET);
+    await screen.findByRole('button', { name: /^Period: Mar 14/ });
+    return app;
+  }
+
+  it('an entry outside the week restores the default period', async () => {
+    const app = await openSummary();
+    app.navigate('AddEntry', SALE);
+
+    await saveForm();
+
+    expect(await findPeriodPicker('This month')).toBeVisible();
+  });
+
+  it('a new receipt outside the week restores the default period', async () => {
+    const app = await openSummary();
+    app.navigate('ReceiptEditor');
+    fillField('Amount', '5');
+
+    await openPreview();
+    await pressButton('Back');
+    await pressButton('Back');
+
+    expect(await findPeriodPicker('This month')).toBeVisible();
+  });
+
+  it('an entry within the week keeps the week', async () => {
+    const app = await openSummary();
+    app.navigate('AddEntry', SALE);
+    await pressButton('Date: Today');
+    await pickDate(SUMMARY_TARGET.range.end);
+
+    await saveForm();
+
+    expect(await findPeriodPicker('Mar 14–20')).toBeVisible();
+  });
+
+  it('an entry keeps a period that the owner then picked', async () => {
+    const app = await openSummary();
+    await pressPeriodOption('Last month');
+    app.navigate('AddEntry', SALE);
+
+    await saveForm();
+
+    expect(await findPeriodPicker('Last month')).toBeVisible();
+  });
 });
 
 test.each([

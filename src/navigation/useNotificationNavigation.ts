@@ -28,7 +28,7 @@ export function useNotificationNavigation(): void {
   const openTarget = useEffectEvent((target: NotificationTarget) => {
     closeOverlays();
     if (target.screen === 'insights') {
-      selectPeriod({ kind: 'custom', range: target.range });
+      selectPeriod({ kind: 'custom', range: target.range }, 'notification');
       // A form with unsaved changes intercepts this action and asks first.
       navigation.popTo('Tabs', { screen: 'Insights' });
     } else if (navigation.getState().routes.at(-1)?.name !== 'AddEntry') {

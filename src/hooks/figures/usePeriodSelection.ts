@@ -1,13 +1,13 @@
 import { getMonthKey } from '../../domain/localDate';
 import type { Period } from '../../domain/periods';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { periodSelected } from '../../store/periodSlice';
+import { type PeriodOrigin, periodSelected } from '../../store/periodSlice';
 import { useCalendar } from '../locale/useCalendar';
 
 interface PeriodSelectionControl {
   /** Null unless the owner picked a period during the current month. */
   selectedPeriod: Period | null;
-  selectPeriod(period: Period): void;
+  selectPeriod(period: Period, origin?: PeriodOrigin): void;
 }
 
 export function usePeriodSelection(): PeriodSelectionControl {
@@ -16,6 +16,7 @@ export function usePeriodSelection(): PeriodSelectionControl {
   const monthKey = getMonthKey(useCalendar().today);
   return {
     selectedPeriod: selection?.monthKey === monthKey ? selection.period : null,
-    selectPeriod: period => dispatch(periodSelected({ period, monthKey })),
+    selectPeriod: (period, origin = 'owner') =>
+      dispatch(periodSelected({ period, origin, monthKey })),
   };
 }

@@ -7,6 +7,8 @@ import { useCalendar } from '../../hooks/locale/useCalendar';
 import { useMoney } from '../../hooks/locale/useMoney';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useAppDispatch } from '../../store/hooks';
+import { entryLogged } from '../../store/periodSlice';
 import { EntryForm } from './EntryForm';
 
 /** One element for all renders, so that `EntryFormLayout` stays memoised. */
@@ -17,6 +19,7 @@ export function AddEntryScreen({
 }: StackScreenProps<'AddEntry'>): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useMoney();
+  const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const creation = useCreateEntry();
   // New initial values at midnight would reset the form.
@@ -24,6 +27,7 @@ export function AddEntryScreen({
 
   async function saveEntry(fields: EntryFields): Promise<boolean> {
     await creation.mutateAsync(fields);
+    dispatch(entryLogged(fields.date));
     const amount = formatMoney(getSignedAmount(fields), { showPlusSign: true });
     showSnackbar(t('entry.saved', { title: fields.title, amount }));
     return true;

@@ -9,6 +9,8 @@ import {
 import { formatReceiptNumber } from '../../../domain/receiptNumber';
 import { useMoney } from '../../../hooks/locale/useMoney';
 import { useSale, useSaveReceipt } from '../../../hooks/receipt/useSale';
+import { useAppDispatch } from '../../../store/hooks';
+import { entryLogged } from '../../../store/periodSlice';
 
 interface ConfirmedSave {
   storedSale: Sale | null;
@@ -20,6 +22,7 @@ interface ConfirmedSave {
 export function useConfirmedSave(initialEntryId?: string): ConfirmedSave {
   const { t } = useTranslation();
   const { formatMoney } = useMoney();
+  const dispatch = useAppDispatch();
   const requestConfirmation = useConfirmation();
   const save = useSaveReceipt();
   const [entryId, setEntryId] = useState(initialEntryId);
@@ -57,6 +60,9 @@ export function useConfirmedSave(initialEntryId?: string): ConfirmedSave {
       return null;
     }
     const savedEntryId = await save.mutateAsync({ ...input, entryId });
+    if (entryId === undefined) {
+      dispatch(entryLogged(input.sale.date));
+    }
     setEntryId(savedEntryId);
     return savedEntryId;
   }

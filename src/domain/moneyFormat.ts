@@ -13,6 +13,7 @@ export type FormatMoney = (
 ) => string;
 
 const MINUS_SIGN = '\u2212';
+const FULL_WIDTH_YEN_SIGN = '\uffe5';
 const ANY_DIGIT = /\p{Nd}/gu;
 
 /**
@@ -85,7 +86,11 @@ function formatPattern(
     minimumFractionDigits: fractionDigitCount,
     maximumFractionDigits: fractionDigitCount,
   }).format(Number(`1e${wholeDigitCount - 1}`));
-  return replaceCodeWithSymbol(pattern, currency);
+  // Japanese patterns use the full-width sign, which the app's font lacks.
+  return replaceCodeWithSymbol(pattern, currency).replace(
+    FULL_WIDTH_YEN_SIGN,
+    '¥',
+  );
 }
 
 /** Hermes ignores `narrowSymbol`, and prints `NGN 5.00` for `₦5.00`. */

@@ -43,6 +43,8 @@ export const home = {
   newMonth: {
     message:
       "Nothing logged in {{month}} yet, so you're seeing the whole year.",
+    newYearMessage:
+      'Nothing logged in {{month}} yet. Your earlier entries are still here.',
     seeLastMonth: 'See last month',
   },
   emptyJournal: {

@@ -11,6 +11,7 @@ export function NewMonthBanner({ offersLastMonth }: NewMonthNotice): ReactNode {
   const { today } = useCalendar();
   const { formatDate } = useLocale();
   const { selectPeriod } = usePeriodSelection();
+  const messageKey = offersLastMonth ? 'newYearMessage' : 'message';
   const lastMonthAction = {
     label: t('home.newMonth.seeLastMonth'),
     onPress: () => selectPeriod({ kind: 'lastMonth' }),
@@ -19,7 +20,7 @@ export function NewMonthBanner({ offersLastMonth }: NewMonthNotice): ReactNode {
     <Banner
       tone="info"
       icon="calendar-day"
-      message={t('home.newMonth.message', {
+      message={t(`home.newMonth.${messageKey}`, {
         month: formatDate(today, 'longMonth'),
       })}
       action={offersLastMonth ? lastMonthAction : undefined}

@@ -89,6 +89,17 @@ describe('new-month rule', () => {
     expect(await screen.findByLabelText('Profit, $7.00')).toBeOnTheScreen();
   });
 
+  it('says in an empty January that earlier entries remain', async () => {
+    await renderApp({
+      entries: [{ date: '2026-12-30' }],
+      switches: { now: '2027-01-01T08:00' },
+    });
+
+    expect(
+      await screen.findByText(/earlier entries are still here/),
+    ).toBeVisible();
+  });
+
   it('does not offer last month when the year has entries', async () => {
     await renderApp({ entries: [FEBRUARY_SALE] });
 

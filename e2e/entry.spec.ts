@@ -93,3 +93,22 @@ test('every digit of an amount is visible at font scale 2 and width 360', async 
     await amount.evaluate(element => element.scrollWidth - element.clientWidth),
   ).toBe(0);
 });
+
+test('the date is visible above the keypad at 360 x 640', async ({
+  page,
+  openApp,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp({ entries: [{ title: 'Bread' }] });
+
+  await openAddEntry(page);
+  await page
+    .getByText('Bread', { exact: true })
+    .filter({ visible: true })
+    .last()
+    .click();
+
+  await expect(
+    page.getByRole('button', { name: 'Date: Today' }),
+  ).toBeInViewport({ ratio: 1 });
+});

@@ -2,7 +2,6 @@ import { type ReactNode, useRef } from 'react';
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -21,9 +20,7 @@ import {
   spacing,
 } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/ThemeContext';
-
-/** Below this window height the keys shrink, so that the fields fit. */
-const COMPACT_WINDOW_HEIGHT = 780;
+import { useIsCompactWindow } from './useIsCompactWindow';
 
 const FUNCTION_KEY_ICONS = {
   backspace: 'delete-left',
@@ -37,7 +34,7 @@ export function AmountKeypad(): ReactNode {
   const styles = useStyles();
   const { amountFormat } = useMoney();
   const form = useForm<EntryFormValues>();
-  const isCompact = useSafeAreaFrame().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
   const keyStyle = [styles.key, isCompact && styles.compactKey];
   const typedTextRef = useRef('');
 

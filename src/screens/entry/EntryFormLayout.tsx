@@ -16,6 +16,7 @@ import { LockedAmount } from './LockedAmount';
 import { TitleField } from './TitleField';
 import { TypeToggle } from './TypeToggle';
 import { useDefaultDateSync } from './useDefaultDateSync';
+import { useIsCompactWindow } from './useIsCompactWindow';
 
 interface EntryFormLayoutProps {
   heading: string;
@@ -34,6 +35,7 @@ function EntryFormContent({
 }: EntryFormLayoutProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isCompact = useIsCompactWindow();
   const isNewEntry = storedEntry === undefined;
   const [isKeypadOpen, setIsKeypadOpen] = useState(isNewEntry);
   useDefaultDateSync(isNewEntry);
@@ -46,6 +48,7 @@ function EntryFormContent({
   return (
     <ScrollScreen
       backgroundColor="surface"
+      contentStyle={isCompact && styles.compactContent}
       header={<EntryHeader title={heading} />}
       actions={
         <>
@@ -54,19 +57,21 @@ function EntryFormContent({
           {isKeypadOpen && <AmountKeypad />}
         </>
       }>
-      <TypeToggle />
-      {storedEntry?.receipt?.hasLineItems ? (
-        <LockedAmount
-          amountMinor={storedEntry.amountMinor}
-          receiptNumber={storedEntry.receipt.number}
-        />
-      ) : (
-        <AmountField
-          autoFocus={isNewEntry}
-          isActive={isKeypadOpen}
-          onFocus={() => setIsKeypadOpen(true)}
-        />
-      )}
+      <View style={!isCompact && styles.amountGroup}>
+        <TypeToggle />
+        {storedEntry?.receipt?.hasLineItems ? (
+          <LockedAmount
+            amountMinor={storedEntry.amountMinor}
+            receiptNumber={storedEntry.receipt.number}
+          />
+        ) : (
+          <AmountField
+            autoFocus={isNewEntry}
+            isActive={isKeypadOpen}
+            onFocus={() => setIsKeypadOpen(true)}
+          />
+        )}
+      </View>
       <TitleField
         onFocus={() => setIsKeypadOpen(false)}
         onAmountMissing={() => setIsKeypadOpen(true)}
@@ -90,6 +95,8 @@ function EntryFormContent({
 }
 
 const styles = StyleSheet.create({
+  compactContent: { gap: spacing.sm, paddingTop: 0 },
+  amountGroup: { gap: spacing.md },
   detailRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -36,3 +36,23 @@ test('the control panel loads the demo data', async ({ page }) => {
     page.getByRole('heading', { name: 'Fern & Flour Bakery' }),
   ).toBeVisible();
 });
+
+test('the control panel lists notifications in firing order', async ({
+  page,
+  openApp,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await openApp({ switches: { now: '2027-03-27T12:00' } });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('switch', { name: /^Weekly/ }).click();
+  await page.getByRole('switch', { name: /^Weekly/, checked: true }).waitFor();
+  await page.getByRole('switch', { name: /^Nudge/ }).click();
+
+  await page.getByText('Notifications', { exact: true }).click();
+
+  await expect(page.getByRole('listitem')).toContainText([
+    'Sat 27 Mar, 19:00',
+    'Sun 28 Mar, 09:00',
+    'Sun 28 Mar, 19:00',
+  ]);
+});

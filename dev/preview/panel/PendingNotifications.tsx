@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { compareAsc, format } from 'date-fns';
 import { type ReactNode, useSyncExternalStore } from 'react';
 import type { FakeNotifications } from '../../standIns/notifications';
 
@@ -14,9 +14,12 @@ export function PendingNotifications({
   if (pendingNotifications.length === 0) {
     return <p>No notification is pending.</p>;
   }
+  const sortedNotifications = [...pendingNotifications].sort((left, right) =>
+    compareAsc(left.fireAt, right.fireAt),
+  );
   return (
     <ul>
-      {pendingNotifications.map(({ id, title, body, fireAt, target }) => (
+      {sortedNotifications.map(({ id, title, body, fireAt, target }) => (
         <li key={id}>
           <div>
             {title}

@@ -63,7 +63,9 @@ export async function createDraftReceipt(page: Page, receipt: TypedReceipt) {
 }
 
 export async function expectDraftPreview(page: Page) {
-  await expect(page.getByText('Sharing issues the receipt.')).toBeVisible();
+  await expect(
+    page.getByText("It's a draft until you share it."),
+  ).toBeVisible();
 }
 
 export async function shareReceipt(page: Page, format: 'image' | 'PDF') {

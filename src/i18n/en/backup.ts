@@ -40,7 +40,7 @@ export const backup = {
         subtitle: "If it's in a chat or an e-mail, download it first.",
       },
       fileName: {
-        title: 'Pick the newest file',
+        title: 'Choose the newest file',
         subtitle: 'Its name is “salejot-backup” and a date.',
       },
       preview: {

@@ -77,7 +77,7 @@ export const billing = {
       action: 'Back to your receipt',
     },
     statement: {
-      message: 'Pick your dates, and your statement is ready to share.',
+      message: 'Choose your dates, and your statement is ready to share.',
       action: 'Continue to your statement',
     },
   },

@@ -14,8 +14,8 @@ export const csv = {
     progress: 'Preparing your file',
     emptyRange: 'There are no entries on these dates. Choose other dates.',
     emptyTitle: 'Nothing to export yet',
-    emptyMessage: 'Log a sale or a cost first.',
-    addEntry: 'Add an entry',
+    emptyMessage: 'Once you have entries, you can export them here.',
+    addEntry: 'Log a sale or cost',
     loadFailed: "Couldn't read your entries",
     failed:
       "Couldn't make the file. Check that your phone has free space, then try again.",
@@ -209,7 +209,7 @@ export const csv = {
     rowErrorNotice_other:
       "{{countText}} rows can't be imported as they are. See why below.",
     rowErrors: 'Rows to fix',
-    rowQuestions: 'Rows that you decide on',
+    rowQuestions: 'Rows to decide on',
     skippedRows: 'Other rows left out',
     showAll: 'See all {{countText}}',
     sample: 'How they will look',

@@ -37,8 +37,8 @@ export const profile = {
     addHint: 'Optional. Any photo will do.',
     replaceHint: 'Shown on receipts and statements.',
     pending: 'Getting your photo ready…',
-    failed: "We couldn't use that photo. Try another, or carry on without it.",
+    failed: "Couldn't use that photo. Try another, or continue without it.",
     skipped:
-      "Saved, but we couldn't use that photo. You can add a logo in Settings.",
+      "Saved, but couldn't use that photo. You can add a logo in Settings.",
   },
 } as const;

@@ -61,7 +61,7 @@ export const receipt = {
     title: 'Receipt',
     edit: 'Edit',
     draft: 'Draft',
-    draftHint: 'Sale logged. Sharing issues the receipt.',
+    draftHint: "Sale logged. It's a draft until you share it.",
     shareImage: 'Share as image',
     sharePdf: 'Share as PDF',
     quotaLeft: '{{remainingCount}} of {{limit}} free receipts left this month',

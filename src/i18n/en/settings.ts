@@ -16,7 +16,7 @@ export const settings = {
     privacy: 'Your privacy',
     phoneTitle: 'Stays on your phone',
     phoneText:
-      'Your entries, receipts, business details and logo. They leave it only in files that you share, or in your phone’s own backup.',
+      "Your entries, receipts, business details and logo. They leave it only in files that you share, or in your phone's own backup.",
     serverTitle: 'Kept on our server',
     serverText:
       'Your e-mail, your password in scrambled form, and whether you have Pro. Feedback that you send reaches us by e-mail.',

@@ -3,9 +3,9 @@ export const statement = {
   intro:
     'A PDF with your logo, your totals and every entry, ready for a bank, a partner or an accountant.',
   rangeTooLong:
-    'A statement covers up to {{maxDayCount}} days. Pick a shorter range.',
+    'A statement covers up to {{maxDayCount}} days. Choose a shorter range.',
   tooManyEntries:
-    'A statement lists up to {{maxCountText}} entries. Pick a shorter range, or export a spreadsheet from Settings.',
+    'A statement lists up to {{maxCountText}} entries. Choose a shorter range, or export a spreadsheet from Settings.',
   emptyRange: 'Nothing is logged on these dates, so every total will be zero.',
   loadFailed: "Couldn't add up these dates",
   share: 'Share statement',
@@ -21,6 +21,6 @@ export const statement = {
     columns: { date: 'Date', title: 'Title', receipt: 'Receipt' },
     noEntries: 'No money in or money out was logged on these dates.',
     disclaimer:
-      "Prepared on {{date}} from the owner's own records. Not a formal account or a tax return.",
+      "Prepared on {{date}} from the owner's own records. Not formal accounts or a tax return.",
   },
 } as const;

@@ -33,6 +33,9 @@ export function ReminderControls({
   const switches = permission === 'granted' ? settings : ALL_REMINDERS_OFF;
   // Android also reports `denied` before the first request.
   const isBlocked = permission === 'denied' && isAnyReminderOn(settings);
+  // A restored backup turns reminders on without a permission request.
+  const needsPermissionRequest =
+    permission === 'undecided' && isAnyReminderOn(settings);
 
   async function saveChanges(changes: ReminderChanges): Promise<void> {
     try {
@@ -69,6 +72,18 @@ export function ReminderControls({
           action={{
             label: t('reminders.openSystemSettings'),
             onPress: () => notifications.openSystemSettings(),
+          }}
+          onDismiss={() => saveChanges(ALL_REMINDERS_OFF)}
+        />
+      )}
+      {needsPermissionRequest && (
+        <Banner
+          tone="warning"
+          icon="bell-slash"
+          message={t('reminders.denied')}
+          action={{
+            label: t('reminders.offer.accept'),
+            onPress: () => saveChanges(settings),
           }}
           onDismiss={() => saveChanges(ALL_REMINDERS_OFF)}
         />

@@ -30,6 +30,18 @@ test('turning on a switch requests the permission and schedules', async () => {
   await expectPendingNotification(app, { id: 'nudge-2027-03-24' });
 });
 
+test('a note requests the permission for restored reminders', async () => {
+  const app = await openSettings(
+    await renderAppWithReminders({
+      switches: { notificationPermission: 'undecided' },
+    }),
+  );
+
+  await pressButton('Turn on reminders');
+
+  await expectPendingNotification(app, { id: 'nudge-2027-03-24' });
+});
+
 test('a new day and hour move the summary', async () => {
   const app = await openSettings(await renderAppWithReminders());
 

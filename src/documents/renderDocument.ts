@@ -72,7 +72,7 @@ export function* renderDocument({
 function formatPageLabel(pageIndex: number, pageCount: number): string {
   return pageCount === 1
     ? ''
-    : i18n.t('receipt.document.page', { pageNumber: pageIndex + 1, pageCount });
+    : i18n.t('shared.page', { pageNumber: pageIndex + 1, pageCount });
 }
 
 function renderPage(

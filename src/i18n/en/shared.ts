@@ -21,6 +21,7 @@ export const shared = {
   entries: 'Entries',
   entryCount_one: '1 entry',
   entryCount_other: '{{countText}} entries',
+  page: 'Page {{pageNumber}} of {{pageCount}}',
   percent: '{{percent}}%',
   profit: 'Profit',
   loss: 'Loss',

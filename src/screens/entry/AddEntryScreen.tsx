@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SaveButton } from '../../components/form/SaveButton';
-import { type EntryFields, getSignedAmount } from '../../domain/entry';
+import type { EntryFields } from '../../domain/entry';
 import { useCreateEntry } from '../../hooks/entries/useEntry';
 import { useCalendar } from '../../hooks/locale/useCalendar';
 import { useMoney } from '../../hooks/locale/useMoney';
@@ -18,7 +18,7 @@ export function AddEntryScreen({
   route,
 }: StackScreenProps<'AddEntry'>): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useMoney();
+  const { formatEntryAmount } = useMoney();
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const creation = useCreateEntry();
@@ -28,7 +28,7 @@ export function AddEntryScreen({
   async function saveEntry(fields: EntryFields): Promise<boolean> {
     await creation.mutateAsync(fields);
     dispatch(entryLogged(fields.date));
-    const amount = formatMoney(getSignedAmount(fields), { showPlusSign: true });
+    const amount = formatEntryAmount(fields);
     showSnackbar(t('entry.saved', { title: fields.title, amount }));
     return true;
   }

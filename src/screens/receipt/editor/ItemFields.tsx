@@ -31,7 +31,7 @@ const FIELD_PADDING = 2 * spacing.lg;
 
 interface ItemFieldsProps {
   /** Counts from 1. */
-  position: number;
+  itemNumber: number;
   values: ItemFormValues;
   totalMinor?: number;
   errors?: ItemFormErrors;
@@ -43,7 +43,7 @@ interface ItemFieldsProps {
 
 /** An expanded item: its description, quantity and unit price. */
 export function ItemFields({
-  position,
+  itemNumber,
   values,
   totalMinor = 0,
   errors = {},
@@ -76,7 +76,7 @@ export function ItemFields({
       <View style={styles.row}>
         <TextField
           {...bindField('description')}
-          label={t('receipt.item.description', { position })}
+          label={t('receipt.item.description', { itemNumber })}
           placeholder={t('receipt.item.descriptionPlaceholder')}
           autoFocus={isBlankItem(values)}
           enterKeyHint="next"
@@ -86,7 +86,7 @@ export function ItemFields({
         />
         <IconButton
           icon="trash"
-          label={t('receipt.item.remove', { position })}
+          label={t('receipt.item.remove', { itemNumber })}
           color="textSecondary"
           onPress={onRemove}
         />
@@ -101,7 +101,7 @@ export function ItemFields({
         <TextField
           {...bindField('quantityText')}
           ref={quantityRef}
-          label={t('receipt.item.quantity', { position })}
+          label={t('receipt.item.quantity', { itemNumber })}
           placeholder={t('receipt.item.quantityPlaceholder')}
           inputMode="decimal"
           selectTextOnFocus
@@ -114,7 +114,7 @@ export function ItemFields({
         <TextField
           {...bindField('priceText')}
           ref={priceRef}
-          label={t('receipt.item.unitPrice', { position })}
+          label={t('receipt.item.unitPrice', { itemNumber })}
           placeholder={t('receipt.item.unitPricePlaceholder')}
           inputMode="decimal"
           enterKeyHint="done"

@@ -68,7 +68,7 @@ export function ItemList(): ReactNode {
     return (
       <ItemFields
         key={index}
-        position={index + 1}
+        itemNumber={index + 1}
         values={values}
         totalMinor={totalMinor}
         errors={meta.submitFailed && !isBlankItem(values) ? errors : undefined}

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { updateReminderSettings } from '../../src/db/reminders/reminderSettings';
 import {
   renderApp,
@@ -22,14 +22,6 @@ export function renderAppWithReminders(options: RenderAppOptions = {}) {
   });
 }
 
-export async function toggleSwitch(name: string) {
-  await userEvent.press(await screen.findByRole('switch', { name }));
-}
-
-export async function expectSwitch(name: string, isOn: boolean) {
-  await screen.findByRole('switch', { name, checked: isOn });
-}
-
 export function listPendingIds({ services }: RenderedApp) {
   return services.notifications.pendingNotifications.map(({ id }) => id);
 }
@@ -47,14 +39,4 @@ export function expectPendingNotification(
 
 export function expectNoPendingNotifications(app: RenderedApp) {
   return waitFor(() => expect(listPendingIds(app)).toEqual([]));
-}
-
-/** Applies `changes` while the app is in the background, then returns to it. */
-export function changeInBackground(
-  app: RenderedApp,
-  changes: Parameters<RenderedApp['setSwitches']>[0],
-) {
-  app.setSwitches({ lifecycleState: 'background' });
-  app.setSwitches(changes);
-  app.setSwitches({ lifecycleState: 'active' });
 }

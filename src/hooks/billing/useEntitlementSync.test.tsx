@@ -4,7 +4,10 @@ import {
   listRequests,
 } from '../../../dev/testing/accountSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressButton } from '../../../dev/testing/userActions';
+import {
+  pressButton,
+  returnFromBackground,
+} from '../../../dev/testing/userActions';
 
 async function renderPlan(expectedName, options) {
   const app = await renderApp(options);
@@ -25,11 +28,6 @@ function expectServerPlan({ accountsServer, user }, expectedPlan) {
   );
 }
 
-function returnToForeground(app) {
-  app.setSwitches({ lifecycleState: 'background' });
-  app.setSwitches({ lifecycleState: 'active' });
-}
-
 test('checks the store at launch', async () => {
   const app = await renderApp({
     beforeLaunch: ({ services }) =>
@@ -45,7 +43,7 @@ test('checks the store on return to the foreground', async () => {
   const app = await renderPlan('Free plan');
   await app.services.billing.startSubscription('monthly');
 
-  returnToForeground(app);
+  returnFromBackground(app);
 
   await expectPlan('Salejot Pro');
 });
@@ -67,7 +65,7 @@ test('offline, the cache grants Pro until proExpiresAt', async () => {
   });
 
   app.setSwitches({ now: '2028-03-24T09:41' });
-  returnToForeground(app);
+  returnFromBackground(app);
 
   await expectPlan('Free plan');
   expect(screen.getByText(/^Pro ran until Mar 24, 2028/)).toBeVisible();

@@ -8,14 +8,16 @@ import {
 } from '../../../dev/testing/accountSteps';
 import { saveForm } from '../../../dev/testing/entryForm';
 import {
-  changeInBackground,
   expectNoPendingNotifications,
   expectPendingNotification,
-  expectSwitch,
   listPendingIds,
   renderAppWithReminders,
   SUMMARY_SWITCH,
 } from '../../../dev/testing/reminderSteps';
+import {
+  expectSwitch,
+  returnFromBackground,
+} from '../../../dev/testing/userActions';
 
 async function renderSyncedApp(options = {}) {
   const app = await renderAppWithReminders(options);
@@ -62,7 +64,7 @@ test('a save does not wait for the notification scheduler', async () => {
 test('a return to the foreground extends the schedule', async () => {
   const app = await renderSyncedApp();
 
-  changeInBackground(app, { now: '2027-06-01T08:00' });
+  returnFromBackground(app, { now: '2027-06-01T08:00' });
 
   await expectPendingNotification(app, { id: 'nudge-2027-06-01' });
 });
@@ -70,7 +72,7 @@ test('a return to the foreground extends the schedule', async () => {
 test('a sync that outlasts the session schedules nothing', async () => {
   const app = await renderSyncedApp();
   const { statementLog } = app.services.database;
-  changeInBackground(app, { databaseAggregate: 'hang' });
+  returnFromBackground(app, { databaseAggregate: 'hang' });
   await waitFor(() => expect(statementLog.at(-1).sql).toContain('sum('));
   await signOut(app);
 

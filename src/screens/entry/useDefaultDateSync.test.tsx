@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createDraftReceipt } from '../../../dev/sampleData/receiptFactories';
 import { renderReceiptScreen } from '../../../dev/testing/receiptSteps';
-import { changeInBackground } from '../../../dev/testing/reminderSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { fillField } from '../../../dev/testing/userActions';
+import {
+  fillField,
+  returnFromBackground,
+} from '../../../dev/testing/userActions';
 
 const NEXT_MORNING = { now: '2027-03-25T07:00' };
 
@@ -22,7 +24,7 @@ describe.each(['AddEntry', 'ReceiptEditor'])('%s, open overnight', name => {
   it('moves to the new date if it is pristine', async () => {
     const app = await openForm();
 
-    changeInBackground(app, NEXT_MORNING);
+    returnFromBackground(app, NEXT_MORNING);
 
     await expectDate('Today');
   });
@@ -31,7 +33,7 @@ describe.each(['AddEntry', 'ReceiptEditor'])('%s, open overnight', name => {
     const app = await openForm();
     fillField('Amount', '4.50');
 
-    changeInBackground(app, NEXT_MORNING);
+    returnFromBackground(app, NEXT_MORNING);
 
     await expectDate('Yesterday');
   });
@@ -42,7 +44,7 @@ test('Edit entry keeps the stored date overnight', async () => {
   app.navigate('EditEntry', { entryId: 'sale' });
   await expectDate('Today');
 
-  changeInBackground(app, NEXT_MORNING);
+  returnFromBackground(app, NEXT_MORNING);
 
   await expectDate('Yesterday');
 });
@@ -50,7 +52,7 @@ test('Edit entry keeps the stored date overnight', async () => {
 test("the editor of a logged sale's receipt keeps its date overnight", async () => {
   const app = await renderReceiptScreen('ReceiptEditor', createDraftReceipt);
 
-  changeInBackground(app, NEXT_MORNING);
+  returnFromBackground(app, NEXT_MORNING);
 
   await expectDate('Yesterday');
 });

@@ -5,7 +5,10 @@ import {
 } from '../../../dev/testing/periodSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pickDate } from '../../../dev/testing/testViews';
-import { pressButton } from '../../../dev/testing/userActions';
+import {
+  pressButton,
+  returnFromBackground,
+} from '../../../dev/testing/userActions';
 
 const NEW_MONTH_BANNER = /^Nothing logged in \w+ yet/;
 const FEBRUARY_SALE = { date: '2027-02-10', amountMinor: 700 };
@@ -45,8 +48,7 @@ describe('period selection', () => {
     await pressPeriodOption('This week');
     await findPeriodPicker('This week');
 
-    app.setSwitches({ lifecycleState: 'background' });
-    app.setSwitches({ lifecycleState: 'active', now: '2027-04-01T08:00' });
+    returnFromBackground(app, { now: '2027-04-01T08:00' });
 
     expect(await findPeriodPicker('This month')).toBeOnTheScreen();
   });

@@ -7,9 +7,12 @@ import {
   signIn,
   signUp,
 } from '../../../dev/testing/accountSteps';
-import { changeInBackground } from '../../../dev/testing/reminderSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { fillField, pressButton } from '../../../dev/testing/userActions';
+import {
+  fillField,
+  pressButton,
+  returnFromBackground,
+} from '../../../dev/testing/userActions';
 import { enableAppLock } from '../../workflows/lock/appLock';
 
 const LOCK_TITLE = 'Your journal is locked';
@@ -34,7 +37,7 @@ async function expectLocked() {
 }
 
 async function expireLockTimeout(app) {
-  changeInBackground(app, { now: '2027-03-24T09:42' });
+  returnFromBackground(app, { now: '2027-03-24T09:42' });
   await screen.findByText(/didn't confirm it's you/);
 }
 
@@ -88,13 +91,15 @@ describe('after the background', () => {
   it('stays open within a minute', async () => {
     const app = await renderUnlockedApp();
 
-    changeInBackground(app, { now: '2027-03-24T09:41:59' });
+    returnFromBackground(app, { now: '2027-03-24T09:41:59' });
 
     expect(screen.getByRole('tab', { name: 'Home' })).toBeVisible();
   });
 
   it('locks if the clock was set back', async () => {
-    changeInBackground(await renderUnlockedApp(), { now: '2027-03-24T08:00' });
+    returnFromBackground(await renderUnlockedApp(), {
+      now: '2027-03-24T08:00',
+    });
 
     await expectLocked();
   });

@@ -2,11 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { expectOpenJournal } from '../../../dev/testing/accountSteps';
 import {
   expectPendingNotification,
-  expectSwitch,
   renderAppWithReminders,
-  toggleSwitch,
 } from '../../../dev/testing/reminderSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { expectSwitch, toggleSwitch } from '../../../dev/testing/userActions';
 
 const LOCK_SWITCH = 'App lock';
 

@@ -2,7 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { expectRowTitles } from '../../../dev/testing/activitySteps';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { listStoredEntries } from '../../../dev/testing/storedEntries';
-import { pressButton } from '../../../dev/testing/userActions';
+import {
+  pressButton,
+  returnFromBackground,
+} from '../../../dev/testing/userActions';
 import { deleteEntries } from '../../db/entries/deletion';
 import { listFilteredEntryIds } from '../../db/entries/filteredEntries';
 
@@ -136,9 +139,8 @@ describe('purging', () => {
 
   test('an expired entry is purged on a return to the foreground on a later date', async () => {
     const app = await renderRecentlyDeleted();
-    app.setSwitches({ lifecycleState: 'background' });
 
-    app.setSwitches({ now: '2027-03-26T09:00', lifecycleState: 'active' });
+    returnFromBackground(app, { now: '2027-03-26T09:00' });
 
     await expectRowTitles(['Jam', 'Tea']);
   });

@@ -2,14 +2,17 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { saveForm } from '../../../dev/testing/entryForm';
 import {
   expectPendingNotification,
-  expectSwitch,
   listPendingIds,
   NUDGE_SWITCH,
   SUMMARY_SWITCH,
-  toggleSwitch,
 } from '../../../dev/testing/reminderSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { fillField, pressButton } from '../../../dev/testing/userActions';
+import {
+  expectSwitch,
+  fillField,
+  pressButton,
+  toggleSwitch,
+} from '../../../dev/testing/userActions';
 import { enableAppLock } from '../../workflows/lock/appLock';
 
 const OFFER_TITLE = 'First entry logged';

@@ -1,16 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
-  changeInBackground,
   expectNoPendingNotifications,
   expectPendingNotification,
-  expectSwitch,
   NUDGE_SWITCH,
   renderAppWithReminders,
   SUMMARY_SWITCH,
-  toggleSwitch,
 } from '../../../dev/testing/reminderSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressButton, selectOption } from '../../../dev/testing/userActions';
+import {
+  expectSwitch,
+  pressButton,
+  returnFromBackground,
+  selectOption,
+  toggleSwitch,
+} from '../../../dev/testing/userActions';
 
 const DENIED_NOTE = /Notifications are off for Salejot/;
 const PERMISSION_DENIED = { switches: { notificationPermission: 'denied' } };
@@ -60,7 +63,7 @@ test('a new day and hour move the summary', async () => {
 test('a withdrawn permission turns the switches off and shows the note', async () => {
   const app = await openSettings(await renderAppWithReminders());
 
-  changeInBackground(app, { notificationPermission: 'denied' });
+  returnFromBackground(app, { notificationPermission: 'denied' });
 
   await screen.findByText(DENIED_NOTE);
   await expectSwitch(SUMMARY_SWITCH, false);
@@ -73,7 +76,7 @@ test('a permission granted in the system settings restores the reminders', async
     await renderAppWithReminders(PERMISSION_DENIED),
   );
 
-  changeInBackground(app, { notificationPermission: 'granted' });
+  returnFromBackground(app, { notificationPermission: 'granted' });
 
   await expectSwitch(NUDGE_SWITCH, true);
   await expectPendingNotification(app, { id: 'nudge-2027-03-24' });

@@ -9,6 +9,7 @@ import {
   formatQuantity,
   parseQuantity,
   type QuantityError,
+  type QuantityResult,
 } from '../lineItems';
 import {
   cleanSingleLineText,
@@ -25,7 +26,7 @@ export interface ItemFormValues {
 
 export interface ItemFormErrors {
   description?: TextError;
-  quantityText?: QuantityError;
+  quantityText?: QuantityError | 'grouped';
   priceText?: AmountError;
 }
 
@@ -67,7 +68,7 @@ export function parseItemForm(
   format: AmountFormat,
 ): ItemFormResult {
   const description = cleanSingleLineText(values.description);
-  const quantity = parseQuantity(values.quantityText);
+  const quantity = parseItemQuantity(values.quantityText, format);
   const price = parsePrice(values.priceText, format);
   const errors = {
     description: validateRequiredText(description, MAX_DESCRIPTION_LENGTH),
@@ -82,4 +83,14 @@ export function parseItemForm(
   return errors.description
     ? { errors, totalMinor }
     : { item: { description, ...amounts, totalMinor }, totalMinor };
+}
+
+/** Refuses a grouped thousand such as `1,000`, which would be read as 1. */
+function parseItemQuantity(
+  text: string,
+  { decimalSeparator }: AmountFormat,
+): QuantityResult | { error: 'grouped' } {
+  const isGroupedThousand =
+    /\d[.,]000\s*$/.test(text) && !text.includes(decimalSeparator);
+  return isGroupedThousand ? { error: 'grouped' } : parseQuantity(text);
 }

@@ -42,6 +42,7 @@ export const receipt = {
     quantity: {
       required: 'Enter a quantity.',
       malformed: 'Write the quantity as a number, such as 2 or 1.5.',
+      grouped: 'Write thousands without a separator, such as 1000.',
       tooManyDecimals: 'A quantity has at most 3 decimals.',
       notPositive: 'The quantity must be more than zero.',
       tooLarge: 'The quantity must be less than 1 million.',

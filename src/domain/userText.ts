@@ -1,9 +1,14 @@
 // SQLite on the phone cuts text at a NUL, and the others print as boxes.
 const CONTROL_CHARACTERS = /(?!\s)\p{Cc}/gu;
+/** Any run of white space but a single space, which needs no replacement. */
+const IRREGULAR_WHITE_SPACE = /\s{2,}|[^\S ]/g;
 
 /** Trims, removes control characters and collapses white space. */
 export function cleanSingleLineText(text: string): string {
-  return text.replace(CONTROL_CHARACTERS, '').replace(/\s+/g, ' ').trim();
+  return text
+    .replace(CONTROL_CHARACTERS, '')
+    .replace(IRREGULAR_WHITE_SPACE, ' ')
+    .trim();
 }
 
 /** Trims, removes control characters and makes every line break `\n`. */
@@ -28,7 +33,10 @@ export function validateOptionalText(
   text: string,
   maxLength: number,
 ): 'tooLong' | undefined {
-  return countCharacters(text) > maxLength ? 'tooLong' : undefined;
+  // `length` is an upper bound of the count, and needs no iteration.
+  const isTooLong =
+    text.length > maxLength && countCharacters(text) > maxLength;
+  return isTooLong ? 'tooLong' : undefined;
 }
 
 /** Returns the error of a cleaned required text, or undefined if it is valid. */

@@ -5,6 +5,8 @@ import type { JournalDatabase } from '../schema';
 import { runInTransaction } from '../transaction';
 import { toEntryColumns } from './entryRow';
 
+type NewEntry = EntryFields & { id?: string };
+
 const BATCH_SIZE = 1000;
 
 /**
@@ -13,17 +15,14 @@ const BATCH_SIZE = 1000;
  */
 export function insertEntries(
   database: JournalDatabase,
-  entries: readonly (EntryFields & { id?: string })[],
+  entries: readonly NewEntry[],
   now: Date,
   onProgress?: (fraction: number) => Promise<void>,
 ): Promise<void> {
   const timestamp = now.toISOString();
   return runInTransaction(database, async transaction => {
     for (let offset = 0; offset < entries.length; offset += BATCH_SIZE) {
-      const rows = entries.slice(offset, offset + BATCH_SIZE).map(entry => ({
-        ...toEntryColumns(entry),
-        id: entry.id ?? createUuid(),
-      }));
+      const rows = entries.slice(offset, offset + BATCH_SIZE).map(toRowValues);
       // One JSON parameter is cheaper to compile and bind than one per value.
       await sql`
         insert into entry (
@@ -31,12 +30,26 @@ export function insertEntries(
           created_at, updated_at
         )
         select
-          value ->> 'id', value ->> 'type', value ->> 'amount_minor',
-          value ->> 'title', value ->> 'title_key', value ->> 'date',
-          value ->> 'note', value ->> 'search_text', ${timestamp}, ${timestamp}
+          value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
+          value ->> 5, value ->> 6, value ->> 7, ${timestamp}, ${timestamp}
         from json_each(${JSON.stringify(rows)})
       `.execute(transaction);
       await onProgress?.((offset + rows.length) / entries.length);
     }
   });
+}
+
+/** Returns the values of `entry` in the order of the insert's column list. */
+function toRowValues(entry: NewEntry): unknown[] {
+  const columns = toEntryColumns(entry);
+  return [
+    entry.id ?? createUuid(),
+    columns.type,
+    columns.amount_minor,
+    columns.title,
+    columns.title_key,
+    columns.date,
+    columns.note,
+    columns.search_text,
+  ];
 }

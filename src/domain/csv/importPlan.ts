@@ -23,6 +23,9 @@ export interface ImportPlan {
 /** The number of journal entries of each date, type, amount and title key. */
 export type MatchCounts = Map<string, number>;
 
+/** Planning an entry is much cheaper than parsing its row. */
+const ENTRIES_PER_STEP = 2000;
+
 export function addMatchCounts(
   matchCounts: MatchCounts,
   journalEntries: readonly Entry[],
@@ -48,7 +51,7 @@ export function* planImport(
   };
   const withMatches: ImportSelection = { entries: [], totals: sumTotals([]) };
 
-  yield* visitInSteps(entries, entry => {
+  function planEntry(entry: CsvEntry): void {
     if (entry.id !== undefined && knownIds.has(entry.id)) {
       return;
     }
@@ -56,7 +59,9 @@ export function* planImport(
     if (entry.id !== undefined || !consumeMatch(matchCounts, entry)) {
       addEntry(withoutMatches, entry);
     }
-  });
+  }
+
+  yield* visitInSteps(entries, planEntry, ENTRIES_PER_STEP);
 
   return {
     withoutMatches,

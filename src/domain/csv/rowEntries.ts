@@ -98,10 +98,15 @@ function parseAmountEntry(
   if ('error' in note) {
     return { reason: `note.${note.error}` };
   }
-  const entry = { date, type, ...title, ...amount, ...note };
-  return {
-    entries: [isExported ? { ...entry, id: row.idCell.toLowerCase() } : entry],
+  const entry: CsvEntry = {
+    id: isExported ? row.idCell.toLowerCase() : undefined,
+    date,
+    type,
+    title: title.title,
+    amountMinor: amount.amountMinor,
+    note: note.note,
   };
+  return { entries: [entry] };
 }
 
 /** Exported text returns exactly as it was stored, so it is not normalized. */

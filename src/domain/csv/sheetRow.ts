@@ -1,4 +1,5 @@
 import { validate as isUuid } from 'uuid';
+import { memoizeByText } from '../memoize';
 import { normalizeSearchText } from '../searchText';
 import { type AmountCell, isAmountEmpty, splitAmountCell } from './amountCell';
 import {
@@ -52,39 +53,40 @@ export function createRowReader(
     const columnIndex = mapping[role];
     return columnIndex === undefined ? [] : [{ role, columnIndex }];
   });
-  const dateCache = new Map<string, DateCandidates>();
+  const getDates = memoizeByText(parseDateCell);
+  const getTypeLabel = memoizeByText(normalizeSearchText);
+
+  function getCell({ cells }: CsvRecord, role: ColumnRole): string {
+    const columnIndex = mapping[role];
+    return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
+  }
 
   return record => {
-    function getCell(role: ColumnRole): string {
-      const columnIndex = mapping[role];
-      return columnIndex === undefined ? '' : (record.cells[columnIndex] ?? '');
-    }
-
-    const dateCell = limitCellLength(getCell('date'));
-    const dates = dateCache.get(dateCell) ?? parseDateCell(dateCell);
-    dateCache.set(dateCell, dates);
+    const dateCell = limitCellLength(getCell(record, 'date'));
+    const titleCell = getCell(record, 'title');
+    const idCell = getCell(record, 'id');
     const amounts = amountColumns.map(({ role, columnIndex }) => {
-      const cell = limitCellLength(getCell(role));
+      const cell = limitCellLength(getCell(record, role));
       const amount = splitAmountCell(
         role === 'amount' ? cell.replace(TYPE_SUFFIX, '$1') : cell,
       );
-      amount.currencyLabel ||= limitCellLength(getCell('currency'));
+      amount.currencyLabel ||= limitCellLength(getCell(record, 'currency'));
       return { role, columnIndex, cell, ...amount };
     });
     const typeCell =
-      TYPE_SUFFIX.exec(getCell('amount'))?.[2] ??
-      limitCellLength(getCell('type'));
+      TYPE_SUFFIX.exec(getCell(record, 'amount'))?.[2] ??
+      limitCellLength(getCell(record, 'type'));
     return {
       record,
       dateCell,
-      dates,
+      dates: getDates(dateCell),
       amounts: amounts.filter(amount => !isAmountEmpty(amount)),
       typeCell,
-      typeLabel: normalizeSearchText(typeCell),
-      titleCell: getCell('title'),
-      noteCell: getCell('note'),
-      idCell: getCell('id'),
-      isTotal: isTotalTitle(getCell('title')) && !isUuid(getCell('id')),
+      typeLabel: getTypeLabel(typeCell),
+      titleCell,
+      noteCell: getCell(record, 'note'),
+      idCell,
+      isTotal: isTotalTitle(titleCell) && !isUuid(idCell),
     };
   };
 }

@@ -172,7 +172,7 @@ test('lets timers run between any two progress reports', async () => {
   const events = [];
   await openContent(
     await createTestScope(),
-    HEADER + BREAD_ROW.repeat(3000),
+    HEADER + BREAD_ROW.repeat(4000),
     2,
     () => {
       events.push('progress');

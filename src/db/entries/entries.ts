@@ -2,7 +2,11 @@ import { v4 as createUuid } from 'uuid';
 import type { Entry, EntryFields, EntryWithReceipt } from '../../domain/entry';
 import type { JournalDatabase } from '../schema';
 import { runInTransaction } from '../transaction';
-import { type SearchableReceipt, toEntryColumns } from './entryRow';
+import {
+  createSearchText,
+  type SearchableReceipt,
+  toEntryColumns,
+} from './entryRow';
 import { ENTRY_COLUMNS, IS_NOT_DELETED } from './expressions';
 import { recordTitleUse } from './recentTitles';
 
@@ -80,15 +84,22 @@ export function updateEntry(
     if (storedEntry === null) {
       throw new Error(`Entry ${entry.id} is missing or deleted`);
     }
-    await updateEntryRow(transaction, entry, storedEntry.receipt, now);
+    await transaction
+      .updateTable('entry')
+      .set({
+        ...toEntryColumns(entry, storedEntry.receipt),
+        updated_at: now.toISOString(),
+      })
+      .where('id', '=', entry.id)
+      .execute();
     if (entry.title !== storedEntry.title || entry.type !== storedEntry.type) {
       await recordTitleUse(transaction, entry, now);
     }
   });
 }
 
-/** Writes the row of `entry` alone. `receipt` must be its current receipt. */
-export async function updateEntryRow(
+/** Rebuilds the search text of `entry` after a change to its `receipt`. */
+export async function updateSearchText(
   database: JournalDatabase,
   entry: Entry,
   receipt: SearchableReceipt | null,
@@ -96,7 +107,10 @@ export async function updateEntryRow(
 ): Promise<void> {
   await database
     .updateTable('entry')
-    .set({ ...toEntryColumns(entry, receipt), updated_at: now.toISOString() })
+    .set({
+      search_text: createSearchText(entry, receipt),
+      updated_at: now.toISOString(),
+    })
     .where('id', '=', entry.id)
     .execute();
 }

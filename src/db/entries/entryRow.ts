@@ -37,7 +37,7 @@ export function toEntryColumns(
 }
 
 /** A normalised query has no line break, so it cannot match across fields. */
-function createSearchText(
+export function createSearchText(
   { title, note }: EntryFields,
   receipt: SearchableReceipt | null,
 ): string {

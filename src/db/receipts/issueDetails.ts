@@ -1,9 +1,11 @@
-import type { NotNull } from 'kysely';
+import type { NotNull, Updateable } from 'kysely';
+import type { BusinessProfile } from '../../domain/businessProfile';
 import { isProActive } from '../../domain/entitlement';
 import type { IssueDetails } from '../../domain/receipt/receipt';
 import { getEntitlement } from '../entitlement/entitlement';
 import { requireBusinessProfile } from '../profile/businessProfile';
 import type { JournalDatabase } from '../schema';
+import type { ReceiptTables } from './tables';
 
 /** Returns the details that a receipt would get if it were issued at `now`. */
 export async function getDraftIssueDetails(
@@ -52,13 +54,19 @@ export async function copyBusinessDetails(
   const profile = await requireBusinessProfile(database);
   await database
     .updateTable('receipt')
-    .set({
-      business_name: profile.name,
-      currency: profile.currency,
-      contact_line: profile.contactLine,
-      address_text: profile.addressText,
-      logo_id: profile.logoId,
-    })
+    .set(toBusinessColumns(profile))
     .where('entry_id', '=', entryId)
     .execute();
+}
+
+export function toBusinessColumns(
+  profile: BusinessProfile,
+): Updateable<ReceiptTables['receipt']> {
+  return {
+    business_name: profile.name,
+    currency: profile.currency,
+    contact_line: profile.contactLine,
+    address_text: profile.addressText,
+    logo_id: profile.logoId,
+  };
 }

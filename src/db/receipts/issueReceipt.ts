@@ -1,12 +1,13 @@
 import { isProActive } from '../../domain/entitlement';
 import { toLocalDate } from '../../domain/localDate';
 import { getEntitlement } from '../entitlement/entitlement';
-import { updateEntryRow } from '../entries/entries';
+import { updateSearchText } from '../entries/entries';
+import { requireBusinessProfile } from '../profile/businessProfile';
 import type { JournalDatabase } from '../schema';
 import { runInTransaction } from '../transaction';
-import { copyBusinessDetails } from './issueDetails';
+import { toBusinessColumns } from './issueDetails';
 import { consumeQuota, getRemainingQuota } from './quota';
-import { requireSale } from './sales';
+import { requireSaleEntry } from './sales';
 
 export type IssueResult = 'issued' | 'quotaExceeded';
 
@@ -20,7 +21,7 @@ export function issueReceipt(
   now: Date,
 ): Promise<IssueResult> {
   return runInTransaction(database, async transaction => {
-    const sale = await requireSale(transaction, entryId);
+    const sale = await requireSaleEntry(transaction, entryId);
     if (sale.receipt === null) {
       throw new Error(`Entry ${entryId} has no receipt`);
     }
@@ -35,10 +36,12 @@ export function issueReceipt(
       }
       await consumeQuota(transaction, today);
     }
+    const profile = await requireBusinessProfile(transaction);
     const number = await incrementCounter(transaction);
     await transaction
       .updateTable('receipt')
       .set({
+        ...toBusinessColumns(profile),
         status: 'issued',
         number,
         issued_at: now.toISOString(),
@@ -46,9 +49,7 @@ export function issueReceipt(
       })
       .where('entry_id', '=', entryId)
       .execute();
-    await copyBusinessDetails(transaction, entryId);
-    // Adds the number to the entry's search text.
-    await updateEntryRow(transaction, sale, { ...sale.receipt, number }, now);
+    await updateSearchText(transaction, sale, { ...sale.receipt, number }, now);
     return 'issued';
   });
 }

@@ -1,3 +1,4 @@
+import type { EntryWithReceipt } from '../../domain/entry';
 import type { Sale } from '../../domain/receipt/receipt';
 import { getEntry } from '../entries/entries';
 import type { JournalDatabase } from '../schema';
@@ -9,23 +10,31 @@ export function getSale(
   entryId: string,
 ): Promise<Sale | null> {
   return runInTransaction(database, async transaction => {
-    const entry = await getEntry(transaction, entryId);
-    return entry?.type === 'in'
-      ? { ...entry, receipt: await getReceipt(transaction, entryId) }
-      : null;
+    const entry = await getSaleEntry(transaction, entryId);
+    return (
+      entry && { ...entry, receipt: await getReceipt(transaction, entryId) }
+    );
   });
 }
 
-/** Like `getSale`, but rejects where that returns null. */
-export async function requireSale(
+/** Rejects if the entry is missing, deleted or money out. */
+export async function requireSaleEntry(
   database: JournalDatabase,
   entryId: string,
-): Promise<Sale> {
-  const sale = await getSale(database, entryId);
-  if (sale === null) {
+): Promise<EntryWithReceipt> {
+  const entry = await getSaleEntry(database, entryId);
+  if (entry === null) {
     throw new Error(`Entry ${entryId} is missing, deleted or money out`);
   }
-  return sale;
+  return entry;
+}
+
+async function getSaleEntry(
+  database: JournalDatabase,
+  entryId: string,
+): Promise<EntryWithReceipt | null> {
+  const entry = await getEntry(database, entryId);
+  return entry?.type === 'in' ? entry : null;
 }
 
 async function getReceipt(

@@ -1,3 +1,4 @@
+import type { Insertable } from 'kysely';
 import { v4 as createUuid } from 'uuid';
 import type { Entry, EntryFields } from '../../domain/entry';
 import {
@@ -10,7 +11,8 @@ import { createEntry, updateEntry } from '../entries/entries';
 import type { JournalDatabase } from '../schema';
 import { runInTransaction } from '../transaction';
 import { copyBusinessDetails } from './issueDetails';
-import { requireSale } from './sales';
+import { requireSaleEntry } from './sales';
+import type { ReceiptTables } from './tables';
 
 /**
  * Stores a sale with its receipt, and returns the entry's id. A new receipt is a
@@ -40,8 +42,9 @@ async function createSale(
 ): Promise<string> {
   const draft = { ...receipt, number: null };
   const entry = await createEntry(database, fields, now, draft);
-  const storedReceipt = await upsertReceipt(database, entry.id, receipt);
-  await insertLineItems(database, storedReceipt.id, receipt.items);
+  const row = createDraftRow(entry.id, receipt);
+  await database.insertInto('receipt').values(row).execute();
+  await insertLineItems(database, row.id, receipt.items);
   return entry.id;
 }
 
@@ -51,7 +54,7 @@ async function updateSale(
   receipt: ReceiptFields,
   now: Date,
 ): Promise<void> {
-  await requireSale(database, entry.id);
+  await requireSaleEntry(database, entry.id);
   const storedReceipt = await upsertReceipt(database, entry.id, receipt);
   await database
     .deleteFrom('line_item')
@@ -73,25 +76,34 @@ function assertAmountMatchesItems(
   }
 }
 
+function createDraftRow(
+  entryId: string,
+  { customerName, showNote }: ReceiptFields,
+): Insertable<ReceiptTables['receipt']> {
+  return {
+    id: createUuid(),
+    entry_id: entryId,
+    status: 'draft',
+    customer_name: customerName,
+    show_note: showNote ? 1 : 0,
+    watermark: 0,
+  };
+}
+
 function upsertReceipt(
   database: JournalDatabase,
   entryId: string,
-  { customerName, showNote }: ReceiptFields,
+  receipt: ReceiptFields,
 ): Promise<{ id: string; status: 'draft' | 'issued' }> {
-  const columns = {
-    customer_name: customerName,
-    show_note: showNote ? 1 : 0,
-  } as const;
+  const row = createDraftRow(entryId, receipt);
+  const changes = {
+    customer_name: row.customer_name,
+    show_note: row.show_note,
+  };
   return database
     .insertInto('receipt')
-    .values({
-      ...columns,
-      id: createUuid(),
-      entry_id: entryId,
-      status: 'draft',
-      watermark: 0,
-    })
-    .onConflict(conflict => conflict.column('entry_id').doUpdateSet(columns))
+    .values(row)
+    .onConflict(conflict => conflict.column('entry_id').doUpdateSet(changes))
     .returning(['id', 'status'])
     .executeTakeFirstOrThrow();
 }

@@ -27,15 +27,22 @@ export async function detachSource(database: JournalDatabase): Promise<void> {
 export async function countEntriesMissingFromSource(
   database: JournalDatabase,
 ): Promise<number> {
+  const selectCurrentCopy = sql`
+    select 1 from source.entry as source_entry
+    where source_entry.id = entry.id
+      and source_entry.deleted = 0
+      and source_entry.updated_at >= entry.updated_at`;
+  // The first subquery does not change the count. It reads the source in rowid
+  // order, and so spares most entries the random seek by id of the second.
   const { rows } = await sql<{ entryCount: number }>`
     select count(*) as entryCount
-    from main.entry
-    where entry.deleted = 0 and not exists (
-      select 1 from source.entry as source_entry
-      where source_entry.id = entry.id
-        and source_entry.deleted = 0
-        and source_entry.updated_at >= entry.updated_at
-    )
+    from main.entry not indexed
+    where entry.deleted = 0
+      and not exists (
+        ${selectCurrentCopy}
+        and source_entry.sequence_number = entry.sequence_number
+      )
+      and not exists (${selectCurrentCopy})
   `.execute(database);
   return rows[0]?.entryCount ?? 0;
 }

@@ -46,6 +46,17 @@ describe('preview', () => {
     expect((await previewFile(scope, bytes)).preview.missingEntryCount).toBe(2);
   });
 
+  it('matches entries by id, whatever their sequence numbers', async () => {
+    const bytes = await createBackupFile({
+      entries: [{ id: 'shared' }, { id: 'backupOnly' }],
+    });
+    const scope = await createTestScope({
+      entries: [{ id: 'journalOnly' }, { id: 'shared' }],
+    });
+
+    expect((await previewFile(scope, bytes)).preview.missingEntryCount).toBe(1);
+  });
+
   it.each([
     ['backup', [{}, {}], [{}]],
     ['journal', [{}], [{}, {}]],

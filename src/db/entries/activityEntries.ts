@@ -1,7 +1,7 @@
-import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { ActivityEntry } from '../../domain/activity/activityEntry';
 import type { PageRequest } from '../../domain/activity/pageRequest';
-import type { Entry, EntryFilter } from '../../domain/entry';
+import { type Entry, ENTRY_TYPES, type EntryFilter } from '../../domain/entry';
 import type { JournalDatabase, JournalSchema } from '../schema';
 import { ENTRY_COLUMNS } from './expressions';
 import { getDayNets, selectFilteredEntries } from './filteredEntries';
@@ -15,21 +15,22 @@ interface ActivityRow extends Entry {
   customerName: string | null;
 }
 
+type ActivityQuery = SelectQueryBuilder<JournalSchema, 'entry', ActivityRow>;
+
 /** Returns one page of the entries that match `filter`, newest first. */
 export async function listActivityEntries(
   database: JournalDatabase,
   filter: EntryFilter,
   { after, limit }: PageRequest<ActivityCursor>,
 ): Promise<ActivityEntry[]> {
-  // The title index is in date order only within one type. SQLite merges the
-  // two halves of a union without sorting them.
-  const query =
-    filter.title !== undefined && filter.type === undefined
-      ? selectRows(database, { ...filter, type: 'in' }, after).unionAll(
-          selectRows(database, { ...filter, type: 'out' }, after),
-        )
-      : selectRows(database, filter, after);
-  const rows = await query
+  // Each part is in index order, so SQLite merges them without sorting.
+  const rows = await splitFilter(filter)
+    .flatMap(part =>
+      after === null
+        ? [selectRows(database, part)]
+        : selectRowsAfter(database, part, after),
+    )
+    .reduce((union, query) => union.unionAll(query))
     .orderBy('date', 'desc')
     .orderBy('sequenceNumber', 'desc')
     .limit(limit)
@@ -42,17 +43,38 @@ export async function listActivityEntries(
   return rows.map(row => toActivityEntry(row, dayNets.get(row.date) ?? 0n));
 }
 
+/** The title index is in date order only within one type. */
+function splitFilter(filter: EntryFilter): EntryFilter[] {
+  return filter.title !== undefined && filter.type === undefined
+    ? ENTRY_TYPES.map(type => ({ ...filter, type }))
+    : [filter];
+}
+
+/**
+ * Selects the rest of the cursor's date, and the earlier dates. One row-value
+ * comparison would seek by date only, and scan that date's newer entries.
+ */
+function selectRowsAfter(
+  database: JournalDatabase,
+  { range, ...filter }: EntryFilter,
+  cursor: ActivityCursor,
+): ActivityQuery[] {
+  const rows = selectRows(database, filter);
+  // Of two upper bounds SQLite may seek by either, so `range.end` is omitted.
+  const earlierRows = rows.where('entry.date', '<', cursor.date);
+  return [
+    rows
+      .where('entry.date', '=', cursor.date)
+      .where('entry.sequence_number', '<', cursor.sequenceNumber),
+    range ? earlierRows.where('entry.date', '>=', range.start) : earlierRows,
+  ];
+}
+
 function selectRows(
   database: JournalDatabase,
   filter: EntryFilter,
-  after: ActivityCursor | null,
-): SelectQueryBuilder<JournalSchema, 'entry', ActivityRow> {
-  // Of two upper bounds SQLite may seek by either, so both end at the cursor.
-  const range = filter.range && {
-    start: filter.range.start,
-    end: after?.date ?? filter.range.end,
-  };
-  const query = selectFilteredEntries(database, { ...filter, range })
+): ActivityQuery {
+  return selectFilteredEntries(database, filter)
     .leftJoin('receipt', 'receipt.entry_id', 'entry.id')
     .select([
       ...ENTRY_COLUMNS,
@@ -61,11 +83,6 @@ function selectRows(
       'receipt.number as receiptNumber',
       'receipt.customer_name as customerName',
     ]);
-  return after === null
-    ? query
-    : query.where(
-        sql<SqlBool>`(entry.date, entry.sequence_number) < (${after.date}, ${after.sequenceNumber})`,
-      );
 }
 
 function toActivityEntry(row: ActivityRow, dayNetMinor: bigint): ActivityEntry {

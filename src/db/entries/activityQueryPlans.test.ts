@@ -64,6 +64,7 @@ describe.each(FILTERS)('with filter %j', filter => {
     const plan = await explainOperation(listActivityEntries, filter, request);
 
     expect(plan).toMatch(new RegExp(`USING INDEX ${indexName} .*date<`));
+    expect(plan).toMatch(/date=\? AND (rowid|sequence_number)<\?/);
     expect(plan).not.toMatch(ANY_SCAN_PATTERN);
     expect(plan).not.toMatch(SORT_PATTERN);
   });

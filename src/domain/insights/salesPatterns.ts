@@ -71,9 +71,10 @@ export function findStrongestWeekday(
     return null;
   }
   const salesDays = listSalesDays(dailyTotals, today);
+  const weekdays = salesDays.map(day => getWeekday(day.date));
   const series = listDates(getWeekRange(today, weekStartsOn)).map(date => {
     const weekday = getWeekday(date);
-    const days = salesDays.filter(day => getWeekday(day.date) === weekday);
+    const days = salesDays.filter((_day, index) => weekdays[index] === weekday);
     const occurrenceCount = BigInt(countWeekdays(weekday, sampleRange));
     return {
       date,

@@ -27,6 +27,7 @@ import { ItemSuggestions } from './ItemSuggestions';
 
 const QUANTITY_TEXT_WIDTH = 44;
 const MIN_PRICE_TEXT_WIDTH = 64;
+const AVERAGE_DIGIT_WIDTH = 9.5;
 const FIELD_PADDING = 2 * spacing.lg;
 
 interface ItemFieldsProps {
@@ -58,6 +59,11 @@ export function ItemFields({
   const quantityRef = useRef<TextInput>(null);
   const priceRef = useRef<TextInput>(null);
   const messages = describeItemErrors(errors, t);
+  // A long price widens its field, which wraps the total to the next line.
+  const priceTextWidth = Math.max(
+    MIN_PRICE_TEXT_WIDTH,
+    values.priceText.length * AVERAGE_DIGIT_WIDTH,
+  );
 
   function bindField(name: keyof ItemFormValues): Partial<TextFieldProps> {
     return {
@@ -120,7 +126,7 @@ export function ItemFields({
           enterKeyHint="done"
           style={[
             styles.price,
-            { flexBasis: MIN_PRICE_TEXT_WIDTH * fontScale + FIELD_PADDING },
+            { flexBasis: priceTextWidth * fontScale + FIELD_PADDING },
           ]}
         />
         <AppText variant="bodyStrong" align="right" style={styles.total}>
@@ -140,6 +146,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   amountRow: { flexWrap: 'wrap' },
   description: { flex: 1 },
-  price: { flexGrow: 1 },
+  price: { flexGrow: 1, maxWidth: '100%' },
   total: { minWidth: 88, maxWidth: '100%', marginLeft: 'auto' },
 });

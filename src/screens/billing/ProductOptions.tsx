@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { CheckIndicator } from '../../components/CheckIndicator';
@@ -14,6 +14,7 @@ import { createThemedStyles } from '../../styles/ThemeContext';
 import { usePriceFormat } from './usePriceFormat';
 
 const OPTION_HEIGHT = 72;
+const MIN_DESCRIPTION_WIDTH = 132;
 
 interface ProductOptionsProps {
   products: Product[];
@@ -70,6 +71,7 @@ function ProductOption({
 }: ProductOptionProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const formatPrices = usePriceFormat();
   const { price, pricePerMonth } = formatPrices(product);
   const isSelected = product.id === selectedId;
@@ -83,7 +85,11 @@ function ProductOption({
       style={[styles.option, isSelected && styles.selected]}>
       <CheckIndicator isChecked={isSelected} />
       <View style={[styles.wrappingRow, styles.text]}>
-        <View style={styles.description}>
+        <View
+          style={[
+            styles.description,
+            { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale },
+          ]}>
           <View style={styles.wrappingRow}>
             <AppText variant="bodyStrong">
               {t(`billing.products.${product.id}.name`)}
@@ -113,8 +119,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: OPTION_HEIGHT,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
     borderWidth: 2,
     borderRadius: radius.card,
     borderColor: colors.border,
@@ -126,6 +131,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  text: { flex: 1, justifyContent: 'space-between' },
-  description: { maxWidth: '100%' },
+  text: { flex: 1, columnGap: spacing.xs },
+  description: { flexGrow: 1, maxWidth: '100%' },
 }));

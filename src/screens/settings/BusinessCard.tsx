@@ -25,7 +25,11 @@ export function BusinessCard({ onPress }: { onPress(): void }): ReactNode {
         <LogoTile uri={logoUri} size={48} fallbackIcon="store" />
         <View style={styles.text}>
           <AppText variant="bodyStrong">{name}</AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode="middle">
             {[user.email, currency].join(' · ')}
           </AppText>
         </View>

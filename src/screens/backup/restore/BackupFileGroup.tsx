@@ -8,6 +8,9 @@ import { spacing } from '../../../styles/metrics';
 import { SummaryGroup } from '../SummaryGroup';
 import { useInstantFormat } from '../useInstantFormat';
 
+/** Equals the icon size of `Row`, so that the text of all rows aligns. */
+const LOGO_SIZE = 34;
+
 interface BackupFileGroupProps {
   preview: RestorePreview;
   title?: string;
@@ -26,7 +29,7 @@ export function BackupFileGroup({
   return (
     <SummaryGroup title={title} summary={backup}>
       <View style={styles.business}>
-        <LogoTile uri={logoUri} size={48} fallbackIcon="store" />
+        <LogoTile uri={logoUri} size={LOGO_SIZE} fallbackIcon="store" />
         <View style={styles.text}>
           <AppText variant="bodyStrong">{backup.businessName}</AppText>
           <AppText variant="caption" color="textSecondary">

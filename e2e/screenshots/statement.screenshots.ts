@@ -49,7 +49,7 @@ test('long statement', async ({ page, openApp, captureScreen }) => {
 
   await phone.setSwitches({ databaseAggregate: 'fail' });
   await page.getByRole('radio', { name: 'This year' }).click();
-  await page.getByText("Couldn't add up these dates").waitFor();
+  await page.getByText("Couldn't load your totals").waitFor();
   await captureScreen('statement-export-load-failed');
 
   await phone.setSwitches({ databaseAggregate: 'succeed' });

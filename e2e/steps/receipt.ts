@@ -63,9 +63,7 @@ export async function createDraftReceipt(page: Page, receipt: TypedReceipt) {
 }
 
 export async function expectDraftPreview(page: Page) {
-  await expect(
-    page.getByText("It's a draft until you share it."),
-  ).toBeVisible();
+  await expect(page.getByText('Receipt not shared yet.')).toBeVisible();
 }
 
 export async function shareReceipt(page: Page, format: 'image' | 'PDF') {

@@ -87,7 +87,7 @@ export const backup = {
   preview: {
     backup: 'In this backup',
     exportedAt: 'Made {{instant}}',
-    journal: 'It replaces, on this phone',
+    journal: 'What it replaces',
     missingEntries_one:
       "1 entry on this phone is new or changed, and isn't in this backup.",
     missingEntries_other:

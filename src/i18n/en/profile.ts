@@ -13,7 +13,7 @@ export const profile = {
     "Receipts that you've already sent keep the details they had.",
   saved: 'Business profile saved',
   name: 'Business name',
-  namePlaceholder: 'What customers call you',
+  namePlaceholder: 'Your shop or brand',
   nameRequired: 'Enter your business name.',
   contactLine: 'Contact line',
   contactLinePlaceholder: 'Phone, e-mail or website',
@@ -21,7 +21,7 @@ export const profile = {
   addressPlaceholder: 'Street, town',
   currency: {
     label: 'Currency',
-    search: 'Search by name or code',
+    search: 'Search currencies',
     noMatchTitle: 'No currency matches',
     noMatchMessage: 'Try its three-letter code, such as USD.',
     changeTitle: 'Change to {{code}}?',

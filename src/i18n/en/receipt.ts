@@ -2,7 +2,8 @@ export const receipt = {
   loadFailed: "Couldn't open this receipt",
   missing: {
     title: 'This receipt is no longer here',
-    message: 'Its sale was deleted or changed to money out.',
+    message:
+      'Its sale was deleted or changed to money out. Look in Recently deleted or Activity.',
   },
   pricing: '{{quantity}} × {{unitPrice}}',
   editor: {
@@ -35,7 +36,7 @@ export const receipt = {
     suggestion: '{{description}}, {{unitPrice}}',
   },
   errors: {
-    invalidFields: 'Check the fields marked in red.',
+    invalidFields: 'Check the marked fields.',
     descriptionRequired: 'Say what you sold.',
     priceRequired: 'Enter a price, or 0 for a free item.',
     priceNegative: "A price can't be less than zero.",
@@ -62,7 +63,7 @@ export const receipt = {
     title: 'Receipt',
     edit: 'Edit',
     draft: 'Draft',
-    draftHint: "Sale logged. It's a draft until you share it.",
+    draftHint: 'Sale logged. Receipt not shared yet.',
     shareImage: 'Share as image',
     sharePdf: 'Share as PDF',
     quotaLeft: '{{remainingCount}} of {{limit}} free receipts left this month',

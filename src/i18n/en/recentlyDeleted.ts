@@ -23,7 +23,7 @@ export const recentlyDeleted = {
   confirmPurge: {
     entryTitle: 'Delete this entry for good?',
     allTitle: 'Delete everything here for good?',
-    message: "Any receipts go too. You can't undo this.",
+    message: "Linked receipts are deleted too. You can't undo this.",
   },
   empty: {
     title: 'Nothing deleted',

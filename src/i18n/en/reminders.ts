@@ -17,7 +17,7 @@ export const reminders = {
   },
   summaryTime: {
     title: 'Summary day and time',
-    message: 'It shows the profit of the last full week.',
+    message: 'Each summary shows your profit for the last full week.',
     day: 'Day',
     hour: 'Time',
     value: '{{weekday}}s at {{time}}',

@@ -7,7 +7,7 @@ export const statement = {
   tooManyEntries:
     'A statement lists up to {{maxCountText}} entries. Choose a shorter range, or export a spreadsheet from Settings.',
   emptyRange: 'Nothing is logged on these dates, so every total will be zero.',
-  loadFailed: "Couldn't add up these dates",
+  loadFailed: "Couldn't load your totals",
   share: 'Share statement',
   preparing: 'Preparing your statement',
   rendering: 'Creating the PDF',

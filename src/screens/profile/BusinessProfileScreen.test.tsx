@@ -20,7 +20,7 @@ async function openProfile(options) {
 
 async function selectEuro() {
   await pressButton(/^Currency/);
-  fillField('Search by name or code', 'EUR');
+  fillField('Search currencies', 'EUR');
   await selectOption('Euro');
 }
 

@@ -43,7 +43,7 @@ describe('SetupScreen', () => {
   it('stores a currency found by search', async () => {
     const app = await renderApp({ profile: null });
     await pressButton(/^Currency/);
-    fillField('Search by name or code', 'yen');
+    fillField('Search currencies', 'yen');
     await selectOption('Japanese Yen');
     await finishSetup();
     expect((await getBusinessProfile(app.database)).currency).toBe('JPY');

@@ -7,14 +7,17 @@ import { useTheme } from '../../styles/ThemeContext';
 
 interface ActionBarProps extends Pick<ViewProps, 'onLayout' | 'children'> {
   backgroundColor: 'background' | 'surface';
+  /** Adds a shadow that separates the bar from cards of the same colour. */
+  isRaised?: boolean;
 }
 
 /** Holds a screen's main actions above the home indicator or the keyboard. */
 export function ActionBar({
   backgroundColor,
+  isRaised = false,
   ...viewProps
 }: ActionBarProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, cardShadow } = useTheme();
   const paddingBottom = Math.max(
     useSafeAreaInsets().bottom + spacing.xs,
     spacing.md,
@@ -27,6 +30,7 @@ export function ActionBar({
       style={[
         styles.bar,
         { paddingBottom, backgroundColor: colors[backgroundColor] },
+        isRaised && { boxShadow: cardShadow },
       ]}
     />
   );

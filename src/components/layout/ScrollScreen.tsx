@@ -47,6 +47,7 @@ export function ScrollScreen({
       {actions && (
         <ActionBar
           backgroundColor={actionBarColor}
+          isRaised={actionBarColor !== backgroundColor}
           onLayout={event =>
             setActionBarHeight(event.nativeEvent.layout.height)
           }>

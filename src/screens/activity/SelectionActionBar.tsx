@@ -25,7 +25,7 @@ export function SelectionActionBar({
   }
 
   return (
-    <ActionBar backgroundColor="surface">
+    <ActionBar backgroundColor="surface" isRaised>
       <Button
         variant="danger"
         icon="trash"

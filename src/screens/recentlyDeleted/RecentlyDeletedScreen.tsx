@@ -27,7 +27,7 @@ export function RecentlyDeletedScreen(): ReactNode {
         onRestore={restoreEntries}
       />
       {entries.status === 'success' && entries.rows.length > 0 && (
-        <ActionBar backgroundColor="surface">
+        <ActionBar backgroundColor="surface" isRaised>
           <ButtonRow>
             <Button
               variant="dangerSoft"

@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Card } from '../../../components/Card';
 import {
   createChartSeries,
@@ -32,6 +33,7 @@ export function ChartSection(props: ChartSectionProps): ReactNode {
 
 function ChartCard({ dailyTotals, range }: ChartSectionProps): ReactNode {
   const calendar = useCalendar();
+  const windowWidth = useSafeAreaFrame().width;
   const series = useMemo(
     () => createChartSeries(dailyTotals, range, calendar),
     [dailyTotals, range, calendar],
@@ -49,6 +51,8 @@ function ChartCard({ dailyTotals, range }: ChartSectionProps): ReactNode {
     <Card style={styles.card}>
       {selectedBucket && <BucketSummary unit={unit} bucket={selectedBucket} />}
       <BarChart
+        // The scroll offset is in points, so a new width invalidates it.
+        key={windowWidth}
         series={series}
         selectedIndex={selectedIndex}
         onSelect={setPressedIndex}

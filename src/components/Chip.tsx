@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { minHeight, radius, spacing } from '../styles/metrics';
 import { createThemedStyles } from '../styles/ThemeContext';
 import { AppPressable, type PressHandler } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+
+const MAX_LABEL_WIDTH = 220;
 
 interface ChipProps {
   label: string;
@@ -15,7 +18,7 @@ interface ChipProps {
   leadingIcon?: IconName;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
-  /** Shown after the label. */
+  /** Shown in full after the label, which is truncated if necessary. */
   children?: ReactNode;
 }
 
@@ -30,6 +33,7 @@ export function Chip({
   children,
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const color = isSelected ? 'onPrimary' : 'textPrimary';
   return (
     <AppPressable
@@ -38,16 +42,21 @@ export function Chip({
       aria-label={accessibilityLabel}
       hitSlop={spacing.xs}
       onPress={onPress}
-      style={[styles.chip, styles[tone], isSelected && styles.selected]}>
+      style={[
+        styles.chip,
+        styles[tone],
+        isSelected && styles.selected,
+        { maxWidth: width - 2 * spacing.gutter },
+      ]}>
       {leadingIcon && <Icon name={leadingIcon} size={12} color={color} />}
       <AppText
         variant="label"
         color={color}
         numberOfLines={1}
-        style={styles.label}>
+        style={[styles.label, { maxWidth: MAX_LABEL_WIDTH * fontScale }]}>
         {label}
       </AppText>
-      {children}
+      {children && <View>{children}</View>}
       {trailingIcon && <Icon name={trailingIcon} size={12} color={color} />}
     </AppPressable>
   );
@@ -60,11 +69,12 @@ const useStyles = createThemedStyles(({ colors, cardShadow }) => ({
     gap: 6,
     minHeight: minHeight.chip,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderRadius: radius.chip,
   },
   raised: { backgroundColor: colors.surface, boxShadow: cardShadow },
   muted: { backgroundColor: colors.surfaceMuted },
   onGradient: { backgroundColor: colors.surfaceOnGradient },
   selected: { backgroundColor: colors.primary },
-  label: { flexShrink: 1, maxWidth: 220 },
+  label: { flexShrink: 1 },
 }));

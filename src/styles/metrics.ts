@@ -31,3 +31,6 @@ export const MOTION_DURATION_MS = 200;
 
 /** Caps the font scale in bars and keys, whose height cannot grow freely. */
 export const BAR_MAX_FONT_SCALE = 1.3;
+
+/** Caps the font scale of text that must fit one line, such as an amount. */
+export const SINGLE_LINE_MAX_FONT_SCALE = 1.7;

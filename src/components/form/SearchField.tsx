@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SINGLE_LINE_MAX_FONT_SCALE } from '../../styles/metrics';
 import { IconButton } from '../IconButton';
 import { TextField } from './TextField';
 
@@ -26,6 +27,7 @@ export function SearchField({
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
       maxLength={MAX_QUERY_LENGTH}
       value={value}
       onChangeText={onChangeText}

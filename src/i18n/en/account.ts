@@ -9,7 +9,7 @@ export const account = {
     email: 'E-mail',
     emailPlaceholder: 'you@example.com',
     password: 'Password',
-    newPasswordPlaceholder: 'At least {{minPasswordLength}} characters',
+    newPasswordPlaceholder: '{{minPasswordLength}}+ characters',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
   },

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { useFormField } from '../../components/form/useFormField';
-import { minHeight } from '../../styles/metrics';
+import { BAR_MAX_FONT_SCALE, minHeight } from '../../styles/metrics';
 
 interface FooterLinkProps {
   prompt: string;
@@ -21,8 +21,16 @@ export function FooterLink({
   const email = useFormField<string>('email').value;
   return (
     <AppPressable onPress={() => onPress(email)} style={styles.link}>
-      <AppText color="textSecondary" align="center">
-        {prompt} <AppText variant="bodyStrong">{label}</AppText>
+      <AppText
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {prompt}{' '}
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+          {label}
+        </AppText>
       </AppText>
     </AppPressable>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { ENTRY_TYPE_STYLES } from '../../components/entryTypeStyles';
@@ -8,9 +8,11 @@ import { RowGroup } from '../../components/list/RowGroup';
 import type { EntryFields } from '../../domain/entry';
 import { useLocale } from '../../hooks/locale/useLocale';
 import { useMoney } from '../../hooks/locale/useMoney';
-import { spacing } from '../../styles/metrics';
+import { SINGLE_LINE_MAX_FONT_SCALE, spacing } from '../../styles/metrics';
 
 const SAMPLE_SIZE = 5;
+/** Below this title width, the amount moves to a line of its own. */
+const MIN_TITLE_WIDTH = 104;
 
 interface EntrySampleProps {
   entries: readonly EntryFields[];
@@ -38,6 +40,7 @@ export function EntrySample({ entries }: EntrySampleProps): ReactNode {
 function SampleRow({ entry }: { entry: EntryFields }): ReactNode {
   const { formatDate } = useLocale();
   const { formatEntryAmount } = useMoney();
+  const { fontScale } = useWindowDimensions();
   const details = [formatDate(entry.date, 'monthDayYear'), entry.note]
     .filter(Boolean)
     .join(' · ');
@@ -45,7 +48,7 @@ function SampleRow({ entry }: { entry: EntryFields }): ReactNode {
     <View accessible style={styles.row}>
       <Avatar title={entry.title} />
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <AppText weight="medium" numberOfLines={2}>
             {entry.title}
           </AppText>
@@ -56,6 +59,7 @@ function SampleRow({ entry }: { entry: EntryFields }): ReactNode {
         <AppText
           variant="bodyStrong"
           color={ENTRY_TYPE_STYLES[entry.type].amountColor}
+          maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
           style={styles.amount}>
           {formatEntryAmount(entry)}
         </AppText>
@@ -78,6 +82,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexBasis: 104 },
+  text: { flexGrow: 1, maxWidth: '100%' },
   amount: { maxWidth: '100%' },
 });

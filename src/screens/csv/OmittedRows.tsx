@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/list/Divider';
@@ -15,6 +15,8 @@ import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { spacing } from '../../styles/metrics';
 
 const PREVIEW_ROW_COUNT = 3;
+/** Below this width, the reason moves under the line number. */
+const MIN_REASON_WIDTH = 200;
 
 interface OmittedRowsProps {
   kind: 'rowErrors' | 'skippedRows';
@@ -68,10 +70,13 @@ export function OmittedRows({ kind, rows }: OmittedRowsProps): ReactNode {
 
 function OmittedRowItem({ row }: { row: OmittedRow }): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <View accessible style={styles.row}>
-      <Tag label={t('csv.line', { lineNumber: row.lineNumber })} />
-      <View style={styles.text}>
+      <View style={styles.lineNumber}>
+        <Tag label={t('csv.line', { lineNumber: row.lineNumber })} />
+      </View>
+      <View style={[styles.text, { flexBasis: MIN_REASON_WIDTH * fontScale }]}>
         <AppText variant="label">
           {t(`csv.reasons.${row.reason}`, {
             maxTitleLength: MAX_TITLE_LENGTH,
@@ -95,5 +100,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     paddingVertical: spacing.md,
   },
-  text: { flexGrow: 1, flexBasis: 200 },
+  // Aligns the reasons, since the font's digits differ in width.
+  lineNumber: { minWidth: 60, flexDirection: 'row' },
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

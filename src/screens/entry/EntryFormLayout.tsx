@@ -1,6 +1,6 @@
 import { memo, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FormTextField } from '../../components/form/FormTextField';
 import { SubmitErrorBanner } from '../../components/form/SubmitErrorBanner';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
@@ -17,6 +17,9 @@ import { TitleField } from './TitleField';
 import { TypeToggle } from './TypeToggle';
 import { useDefaultDateSync } from './useDefaultDateSync';
 import { useIsCompactWindow } from './useIsCompactWindow';
+
+/** Below this width, the note moves under the date. */
+const MIN_NOTE_WIDTH = 160;
 
 interface EntryFormLayoutProps {
   heading: string;
@@ -36,6 +39,7 @@ function EntryFormContent({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isCompact = useIsCompactWindow();
+  const { fontScale } = useWindowDimensions();
   const isNewEntry = storedEntry === undefined;
   const [isKeypadOpen, setIsKeypadOpen] = useState(isNewEntry);
   useDefaultDateSync(isNewEntry);
@@ -86,7 +90,7 @@ function EntryFormContent({
           icon="note-sticky"
           multiline
           onFocus={() => setIsKeypadOpen(false)}
-          style={styles.note}
+          style={[styles.note, { flexBasis: MIN_NOTE_WIDTH * fontScale }]}
         />
       </View>
       <FutureDateWarning />
@@ -103,5 +107,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: spacing.sm,
   },
-  note: { flexGrow: 1, flexBasis: 160 },
+  note: { flexGrow: 1, maxWidth: '100%' },
 });

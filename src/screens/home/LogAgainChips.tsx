@@ -9,7 +9,7 @@ import { ENTRY_TYPE_STYLES } from '../../components/entryTypeStyles';
 import { SectionLabel } from '../../components/list/SectionLabel';
 import type { RecentTitle } from '../../domain/entry';
 import { useMoney } from '../../hooks/locale/useMoney';
-import { spacing } from '../../styles/metrics';
+import { SINGLE_LINE_MAX_FONT_SCALE, spacing } from '../../styles/metrics';
 
 interface LogAgainChipsProps {
   recentTitles: readonly RecentTitle[];
@@ -33,6 +33,7 @@ export function LogAgainChips({ recentTitles }: LogAgainChipsProps): ReactNode {
         <AppText
           variant="label"
           weight="semiBold"
+          maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
           color={ENTRY_TYPE_STYLES[type].amountColor}>
           {amount}
         </AppText>

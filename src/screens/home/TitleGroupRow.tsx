@@ -11,13 +11,13 @@ import { calculateFraction, formatShare } from '../../domain/figures/ratios';
 import type { DateRange } from '../../domain/localDate';
 import type { TitleGroup } from '../../domain/totals';
 import { useMoney } from '../../hooks/locale/useMoney';
-import { spacing } from '../../styles/metrics';
+import { SINGLE_LINE_MAX_FONT_SCALE, spacing } from '../../styles/metrics';
 import { textVariants } from '../../styles/typography';
 import { useOpenActivity } from '../activity/useOpenActivity';
 
-/** Below this title width, the amount moves to a line of its own. */
 const MIN_TITLE_WIDTH = 96;
-const AMOUNT_MAX_FONT_SCALE = 1.7;
+const TITLE_CHARACTER_WIDTH = 8;
+const TITLE_LINE_COUNT = 3;
 
 interface TitleGroupRowProps {
   group: TitleGroup;
@@ -37,6 +37,7 @@ export function TitleGroupRow({
   const openActivity = useOpenActivity();
   const amount = formatMoney(totalMinor);
   const share = formatShare(totalMinor, typeTotalMinor);
+  const minTitleWidth = estimateMinTitleWidth(title) * fontScale;
 
   return (
     <AppPressable
@@ -49,7 +50,7 @@ export function TitleGroupRow({
         <SplitRow>
           <AppText
             weight="medium"
-            style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+            style={[styles.title, { flexBasis: minTitleWidth }]}>
             {title}{' '}
             <AppText
               variant="caption"
@@ -60,7 +61,7 @@ export function TitleGroupRow({
           </AppText>
           <AppText
             variant="bodyStrong"
-            maxFontSizeMultiplier={AMOUNT_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
             style={styles.amount}>
             {amount}
           </AppText>
@@ -72,6 +73,15 @@ export function TitleGroupRow({
       </View>
     </AppPressable>
   );
+}
+
+/**
+ * Returns the width at which `title` takes about `TITLE_LINE_COUNT` lines.
+ * With less width, the amount moves to a line of its own.
+ */
+function estimateMinTitleWidth(title: string): number {
+  const singleLineWidth = title.length * TITLE_CHARACTER_WIDTH;
+  return Math.max(MIN_TITLE_WIDTH, singleLineWidth / TITLE_LINE_COUNT);
 }
 
 const styles = StyleSheet.create({

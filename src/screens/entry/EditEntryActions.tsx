@@ -7,6 +7,7 @@ import { useFormExit } from '../../components/form/useFormExit';
 import { useFormField } from '../../components/form/useFormField';
 import type { EntryType, EntryWithReceipt } from '../../domain/entry';
 import { useConfirmedDeletion } from '../activity/useConfirmedDeletion';
+import { useIsCompactWindow } from './useIsCompactWindow';
 
 export function EditEntryActions({
   entry,
@@ -15,6 +16,7 @@ export function EditEntryActions({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompactWindow();
   const { isSubmitting, submitAndExit, discardAndExit } = useFormExit();
   const deleteWithConfirmation = useConfirmedDeletion();
   const type = useFormField<EntryType>('type').value;
@@ -42,7 +44,8 @@ export function EditEntryActions({
         <Button
           label={t('entry.sendReceipt')}
           variant="secondary"
-          icon="receipt"
+          // With the icon, Save wraps on a small phone and covers the fields.
+          icon={isCompact ? undefined : 'receipt'}
           onPress={() => submitAndExit(openReceipt)}
         />
       )}

@@ -31,7 +31,7 @@ export function EditEntryScreen({
   }
   return (
     <ScrollScreen
-      backgroundColor="surface"
+      backgroundColor={isError ? 'background' : 'surface'}
       header={<EntryHeader title={t('entry.editTitle')} />}>
       {isPending &&
         SHIMMER_HEIGHTS.map(height => (

@@ -35,11 +35,11 @@ export const csv = {
     tips: {
       format: {
         title: 'A CSV file',
-        subtitle: 'In your spreadsheet, save or download it as CSV UTF-8',
+        subtitle: 'Save your sheet as CSV UTF-8',
       },
       columns: {
         title: 'A date, a title and an amount',
-        subtitle: 'In any order, with one sale or cost a row',
+        subtitle: 'In any order, one sale or cost per row',
       },
       direction: {
         title: 'Money in and out, your way',
@@ -119,7 +119,7 @@ export const csv = {
   questions: {
     dateOrder: {
       label: 'Date order',
-      title: 'Which is the day?',
+      title: 'How does your sheet write dates?',
       message: 'Your answer applies to every date in the sheet.',
       dayFirst: 'Day first',
       monthFirst: 'Month first',
@@ -185,6 +185,7 @@ export const csv = {
   review: {
     submit_one: 'Import 1 entry',
     submit_other: 'Import {{countText}} entries',
+    submitWithoutCount: 'Import',
     totals: 'What will be added',
     nothingNew: 'There is nothing new to add from this file.',
     knownIds_one:
@@ -204,7 +205,7 @@ export const csv = {
       title: 'Add matches too',
       subtitle: 'These are separate sales or costs',
     },
-    chooseMatches: 'Choose what to do with matches',
+    chooseMatches: 'Choose what to do with matches.',
     rowErrorNotice_one: "1 row can't be imported as it is. See why below.",
     rowErrorNotice_other:
       "{{countText}} rows can't be imported as they are. See why below.",
@@ -229,7 +230,7 @@ export const csv = {
     },
     date: {
       required: 'The date is empty.',
-      malformed: "The date can't be read. Write it like 2027-03-24.",
+      malformed: "The date can't be read.\nWrite it like 2027-03-24.",
       serialNumber:
         'The date is a plain number. Format its column as dates, then save again.',
     },

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { LinkRow } from '../../components/list/LinkRow';
 import { RowGroup } from '../../components/list/RowGroup';
@@ -12,6 +11,7 @@ import {
 } from '../../domain/csv/columnMapping';
 import type { Sheet } from '../../domain/csv/sheet';
 import type { ImportDraft } from '../../workflows/csv/importSteps';
+import { ActionHint } from './ActionHint';
 import { StepHeading } from './StepHeading';
 import { type StepProps, StepScreen } from './StepScreen';
 import { useColumnOptions, useUnusedColumnsText } from './useColumnOptions';
@@ -42,15 +42,7 @@ export function ColumnsStep({ csvImport, draft }: ColumnsStepProps): ReactNode {
 
   const actions = (
     <>
-      {hint && (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          align="center"
-          numberOfLines={3}>
-          {hint}
-        </AppText>
-      )}
+      {hint && <ActionHint>{hint}</ActionHint>}
       <Button
         label={t('csv.continue')}
         isDisabled={missingRole !== undefined}

@@ -114,11 +114,8 @@ test('names the unmapped columns in the column editor', async () => {
 
 test('requires an answer on matches before importing', async () => {
   await pickFile(SHEET, { entries: [{}] });
-  expect(
-    await screen.findByRole('button', {
-      name: 'Choose what to do with matches',
-    }),
-  ).toBeDisabled();
+  await screen.findByText('Choose what to do with matches.');
+  expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
 });
 
 test.each([

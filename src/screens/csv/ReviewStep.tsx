@@ -9,6 +9,7 @@ import { useCountOptions } from '../../hooks/locale/useCountOptions';
 import { useLocale } from '../../hooks/locale/useLocale';
 import type { ImportDraft } from '../../workflows/csv/importSteps';
 import type { ImportReview } from '../../workflows/csv/reviewImport';
+import { ActionHint } from './ActionHint';
 import { AnswerRow } from './AnswerRow';
 import { EntrySample } from './EntrySample';
 import { type MatchAnswer, MatchQuestion } from './MatchQuestion';
@@ -47,10 +48,13 @@ export function ReviewStep({
       {csvImport.hasSaveFailed && (
         <Banner tone="danger" message={t('shared.saveFailed')} />
       )}
+      {needsMatchAnswer && (
+        <ActionHint>{t('csv.review.chooseMatches')}</ActionHint>
+      )}
       <Button
         label={
           needsMatchAnswer
-            ? t('csv.review.chooseMatches')
+            ? t('csv.review.submitWithoutCount')
             : t('csv.review.submit', getCountOptions(entryCount))
         }
         isDisabled={needsMatchAnswer}

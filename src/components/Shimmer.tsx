@@ -10,6 +10,8 @@ interface ShimmerProps {
   height: number;
   width?: DimensionValue;
   borderRadius?: number;
+  /** Translucent, so that a gradient behind it shows through. */
+  isOnGradient?: boolean;
 }
 
 /** One block of a loading state. */
@@ -17,18 +19,29 @@ export function Shimmer({
   height,
   width = '100%',
   borderRadius = 8,
+  isOnGradient = false,
 }: ShimmerProps): ReactNode {
   const { Gradient } = useServices().nativeViews;
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   // The library takes only a numeric width.
   const [measuredWidth, setMeasuredWidth] = useState(0);
+  const backgroundColor = isOnGradient
+    ? colors.surfaceOnGradient
+    : colors.border;
+  const shimmerColors = isOnGradient
+    ? [
+        colors.transparentWhite,
+        colors.surfaceOnGradient,
+        colors.transparentWhite,
+      ]
+    : [colors.border, colors.surfaceMuted, colors.border];
 
   return (
     <View
       aria-hidden
       onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
-      style={{ width, height, borderRadius, backgroundColor: colors.border }}>
+      style={{ width, height, borderRadius, backgroundColor }}>
       <ShimmerPlaceholder
         // The library's types accept only a class; its code takes any component.
         LinearGradient={Gradient as ComponentClass<GradientProps>}
@@ -36,7 +49,7 @@ export function Shimmer({
         height={height}
         isInteraction={false}
         stopAutoRun={isMotionReduced}
-        shimmerColors={[colors.border, colors.surfaceMuted, colors.border]}
+        shimmerColors={shimmerColors}
         shimmerStyle={{ borderRadius }}
       />
     </View>

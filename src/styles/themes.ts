@@ -14,6 +14,8 @@ const FILL_COLORS = {
   inverseAccent: '#A0F5A0',
   inverseTrack: '#FFFFFF1F',
   transparent: 'transparent',
+  /** For gradients, where iOS blends `transparent` as black. */
+  transparentWhite: '#FFFFFF00',
 };
 
 const LIGHT_COLORS = {

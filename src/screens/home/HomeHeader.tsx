@@ -44,8 +44,8 @@ export function HomeHeader({ overview }: { overview: Overview }): ReactNode {
         </SplitRow>
         {overview.status === 'loading' ? (
           <View style={styles.shimmer}>
-            <Shimmer width={180} height={36} />
-            <Shimmer width={220} height={14} />
+            <Shimmer isOnGradient width={180} height={36} />
+            <Shimmer isOnGradient width={220} height={14} />
           </View>
         ) : (
           <>
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   // As tall as the amount and its caption, so nothing moves when they load.
-  shimmer: { height: 68, justifyContent: 'space-evenly', opacity: 0.6 },
+  shimmer: { height: 68, justifyContent: 'space-evenly' },
 });
